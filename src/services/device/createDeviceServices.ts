@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { selectionAsync } from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Share } from 'react-native';
+import { z } from 'zod';
+import type { AppConfig, AppServices } from '../../types/services';
+import { USGS_URL } from '../http/officialLinks';
+import { createRecordStore } from '../storage/createRecordStore';
+import { deviceFileStore } from './deviceFileStore';
+import { deviceNetworkMonitor } from './deviceNetworkMonitor';
+import { requestDeviceLocation } from './requestDeviceLocation';
+
+const expoConfigSchema = z.object({
+  version: z.string(),
+  extra: z.object({ serverUrl: z.string() }),
+});
+
+function readBuildConfig(): AppConfig {
+  const { version, extra } = expoConfigSchema.parse(Constants.expoConfig);
+  return { usgsUrl: USGS_URL, serverUrl: extra.serverUrl, appVersion: version };
+}
+
+export function createDeviceServices(config: AppConfig = readBuildConfig()): AppServices {
+  return {
+    config,
+    fetch: (url, init) => fetch(url, init),
+    keyValueStore: AsyncStorage,
+    recordStore: createRecordStore(AsyncStorage),
+    fileStore: deviceFileStore,
+    network: deviceNetworkMonitor,
+    requestLocation: requestDeviceLocation,
+    getRegionCode: () => getLocales()[0].regionCode,
+    getTimeZone: () => getCalendars()[0].timeZone ?? 'Pacific/Honolulu',
+    createUuid: randomUUID,
+    async openWebPage(url) {
+      await openBrowserAsync(url);
+    },
+    openSystemSettings: () => Linking.openSettings(),
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    playSelectionHaptic() {
+      // Rejects on a device without a haptic engine.
+      selectionAsync().catch(() => undefined);
+    },
+    hideSplashScreen: () => SplashScreen.hide(),
+  };
+}

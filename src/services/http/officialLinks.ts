@@ -1,0 +1,16 @@
+export const USGS_URL = 'https://earthquake.usgs.gov';
+export const CIVIL_DEFENSE_URL = 'https://www.hawaiicounty.gov/departments/civil-defense';
+export const TSUNAMI_CENTER_URL = 'https://www.tsunami.gov';
+
+export function getEventPageUrl(quakeId: string): string {
+  return `${USGS_URL}/earthquakes/eventpage/${encodeURIComponent(quakeId)}`;
+}
+
+/** Returns the URL of the USGS "Did You Feel It?" form. */
+export function getFeltReportUrl(quakeId: string): string {
+  return `${getEventPageUrl(quakeId)}/tellus`;
+}
+
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}

@@ -1,0 +1,25 @@
+export type TabParameters = {
+  Home: undefined;
+  Map: undefined;
+  Explore: undefined;
+};
+
+/** Selects a tab from outside the tab navigator. */
+type TabTarget = {
+  [Name in keyof TabParameters]: { screen: Name; params?: TabParameters[Name] };
+}[keyof TabParameters];
+
+/** Parameters are strings, because a link can supply any of them. */
+export type RouteParameters = {
+  Tabs: TabTarget | undefined;
+  Filter: undefined;
+  DataSource: undefined;
+  QuakeList: undefined;
+  Swarm: { swarmId: string };
+  QuakeDetail: { quakeId: string };
+  Trends: undefined;
+  FeltShaking: undefined;
+  Settings: undefined;
+  HomePoint: undefined;
+  About: undefined;
+};
