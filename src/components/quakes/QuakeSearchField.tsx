@@ -1,0 +1,32 @@
+import { useSetAtom } from 'jotai';
+import { useEffect, useState, type ReactElement } from 'react';
+import { filterAtom } from '../../hooks/atoms/sourceAtoms';
+import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
+import { SearchField } from '../ui/SearchField';
+
+const DEBOUNCE_MS = 200;
+
+/** Edits the shared filter's query. Debounced, so that typing never waits for a large catalog. */
+export function QuakeSearchField(): ReactElement {
+  const { query } = useVisibleAtomValue(filterAtom);
+  const changeFilter = useSetAtom(filterAtom);
+  const [pendingQuery, setPendingQuery] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (pendingQuery === null) return;
+    const timer = setTimeout(() => {
+      changeFilter({ query: pendingQuery });
+      setPendingQuery(null);
+    }, DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [pendingQuery, changeFilter]);
+
+  return (
+    <SearchField
+      label="Search earthquakes"
+      placeholder="Place or minimum magnitude"
+      value={pendingQuery ?? query}
+      onChange={setPendingQuery}
+    />
+  );
+}

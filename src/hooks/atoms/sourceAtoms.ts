@@ -1,0 +1,58 @@
+import { atom } from 'jotai';
+import { LIVE_SOURCES } from '../../services/quakes/liveSources';
+import { isRelativeRange } from '../../services/quakes/timeRanges';
+import { liveViewRecord, type LiveView } from '../../services/storage/liveViewRecord';
+import type { DataSource, HistoricData, LiveSourceId } from '../../types/dataSource';
+import type { Filter, LiveFilter } from '../../types/filter';
+import { servicesAtom } from './servicesAtom';
+
+/** Keeps its value while a historic source is open, so that returning to live restores it. */
+export const liveViewAtom = atom<LiveView & LiveFilter>({
+  ...liveViewRecord.defaultValue,
+  query: '',
+});
+
+/** Null while a live source is displayed. */
+export const historicViewAtom = atom<(HistoricData & { filter: Filter }) | null>(null);
+
+export const liveSourceIdAtom = atom((get) => get(liveViewAtom).sourceId);
+
+export const liveRangeAtom = atom((get) => get(liveViewAtom).range);
+
+export const sourceAtom = atom(
+  (get): DataSource => get(historicViewAtom)?.source ?? LIVE_SOURCES[get(liveSourceIdAtom)],
+);
+
+/** The filter of the displayed source. Writing it never changes the source. */
+export const filterAtom = atom(
+  (get): Filter => get(historicViewAtom)?.filter ?? get(liveViewAtom),
+  (get, set, changes: Partial<Filter>) => {
+    const historicView = get(historicViewAtom);
+    if (historicView) {
+      set(historicViewAtom, { ...historicView, filter: { ...historicView.filter, ...changes } });
+      return;
+    }
+    const liveView = get(liveViewAtom);
+    const range = changes.range && isRelativeRange(changes.range) ? changes.range : liveView.range;
+    set(liveViewAtom, { ...liveView, ...changes, range });
+  },
+);
+
+/** Makes the current live source, region and range those of the next launch. */
+export const saveLiveViewAtom = atom(null, (get) => {
+  const { sourceId, region, range } = get(liveViewAtom);
+  get(servicesAtom)
+    .recordStore.updateRecord(liveViewRecord, () => ({ sourceId, region, range }))
+    // The choice is already in effect; a failed write changes only the next launch's view.
+    .catch(() => undefined);
+});
+
+export const selectLiveSourceAtom = atom(null, (_get, set, sourceId: LiveSourceId) => {
+  set(historicViewAtom, null);
+  set(liveViewAtom, (view) => ({
+    ...view,
+    sourceId,
+    range: sourceId === 'notable' ? 'd30' : view.range,
+  }));
+  set(saveLiveViewAtom);
+});

@@ -1,0 +1,43 @@
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import type { ReactElement } from 'react';
+import { Columns } from '../../components/ui/Columns';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useRefreshFeeds } from '../../hooks/queries/useFeedPolling';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DashboardHeader } from './DashboardHeader';
+import { LatestQuakes } from './LatestQuakes';
+import { OverviewCard } from './OverviewCard';
+import { PinnedQuakes } from './PinnedQuakes';
+import { SwarmBanners } from './SwarmBanners';
+
+export function DashboardScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const refreshFeeds = useRefreshFeeds();
+  return (
+    <Screen>
+      <ScrollContent isFullWidth onRefresh={refreshFeeds}>
+        <DashboardHeader />
+        <Columns
+          first={
+            <>
+              <PinnedQuakes />
+              <OverviewCard />
+              <SwarmBanners />
+              <ListGroup>
+                <ListRow
+                  icon={Vibrate}
+                  title="Felt shaking?"
+                  onPress={() => navigation.navigate('FeltShaking')}
+                />
+              </ListGroup>
+            </>
+          }
+          second={<LatestQuakes />}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

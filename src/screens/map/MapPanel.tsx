@@ -1,0 +1,64 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MagnitudeLegend } from '../../components/charts/MagnitudeLegend';
+import { QuakeRow, QuakeRowSkeleton } from '../../components/quakes/QuakeRow';
+import { AppText } from '../../components/ui/AppText';
+import { BottomPanel } from '../../components/ui/BottomPanel';
+import { Notice } from '../../components/ui/Notice';
+import { useQuakeSelection } from '../../hooks/useQuakeSelection';
+import { useSelectionMessage } from '../../hooks/useSelectionMessage';
+import { getQuake } from '../../services/catalog/getQuake';
+import { MAX_MARKER_COUNT } from '../../services/catalog/selectMarkers';
+import { selectTopByMagnitude } from '../../services/catalog/selectTopByMagnitude';
+import { formatCount, formatInteger } from '../../services/formatting/formatNumber';
+import { SPACING } from '../../styles/tokens';
+
+/** Below this window height, divided by the text scale, the row would leave too little map. */
+const MIN_HEIGHT_FOR_ROW = 600;
+
+function describeMarkers(quakeCount: number): string {
+  if (quakeCount <= MAX_MARKER_COUNT) return `Showing ${formatCount(quakeCount, 'earthquake')}`;
+  return `Showing ${formatInteger(MAX_MARKER_COUNT)} strongest of ${formatInteger(quakeCount)}`;
+}
+
+function StrongestQuakeRow(): ReactElement {
+  const { selection } = useQuakeSelection();
+  const quakeIndex = useMemo(() => selectTopByMagnitude(selection, 1).at(0), [selection]);
+  if (quakeIndex === undefined) return <QuakeRowSkeleton />;
+  return <QuakeRow quake={getQuake(selection.catalog, quakeIndex)} detail="the strongest" />;
+}
+
+export function MapPanel(): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { selection, state } = useQuakeSelection();
+  const selectionMessage = useSelectionMessage();
+  const sidePadding = {
+    paddingLeft: insets.left + SPACING.lg,
+    paddingRight: insets.right + SPACING.lg,
+  };
+
+  if (selectionMessage) {
+    return (
+      <BottomPanel style={sidePadding}>
+        <Notice tone={state === 'error' ? 'warning' : 'accent'} {...selectionMessage} />
+      </BottomPanel>
+    );
+  }
+  return (
+    <BottomPanel style={sidePadding}>
+      <AppText preset="bodyStrong" aria-live="polite">
+        {state === 'loading'
+          ? 'Loading earthquakes…'
+          : describeMarkers(selection.quakeIndexes.length)}
+      </AppText>
+      <MagnitudeLegend />
+      {height / fontScale >= MIN_HEIGHT_FOR_ROW && (
+        <View style={{ marginBottom: -SPACING.sm }}>
+          <StrongestQuakeRow />
+        </View>
+      )}
+    </BottomPanel>
+  );
+}

@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMemo, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
+import type { TabParameters } from '../../types/navigation';
+import { ScreenBoundary } from './ScreenBoundary';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Tab = createBottomTabNavigator<TabParameters>();
+
+export function TabNavigator(): ReactElement {
+  const isRail = useIsLargeScreen();
+  const insets = useSafeAreaInsets();
+  // The tab bar already clears the edge that it is on.
+  const sceneInsets = useMemo(
+    () => (isRail ? { ...insets, left: 0 } : { ...insets, bottom: 0 }),
+    [insets, isRail],
+  );
+
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} isRail={isRail} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+      screenLayout={({ route, children }) => (
+        <SafeAreaInsetsContext value={sceneInsets}>
+          <ScreenBoundary routeKey={route.key}>{children}</ScreenBoundary>
+        </SafeAreaInsetsContext>
+      )}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

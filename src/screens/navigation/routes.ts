@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import type { RouteParameters } from '../../types/navigation';
+import { AboutScreen } from '../about/AboutScreen';
+import { DataSourceScreen } from '../dataSource/DataSourceScreen';
+import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
+import { FilterSheet } from '../filter/FilterSheet';
+import { HomePointScreen } from '../homePoint/HomePointScreen';
+import { QuakeDetailScreen } from '../quakeDetail/QuakeDetailScreen';
+import { QuakeListScreen } from '../quakeList/QuakeListScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { SwarmScreen } from '../swarm/SwarmScreen';
+import { TrendsScreen } from '../trends/TrendsScreen';
+
+export type StackRouteName = Exclude<keyof RouteParameters, 'Tabs'>;
+
+export interface StackRoute<Name extends StackRouteName> {
+  name: Name;
+  /** Follows `olai://` in a link. */
+  path: string;
+  component: ComponentType<ScreenProps<Name>>;
+  /** A sheet slides over the previous screen, which stays visible. */
+  isSheet?: boolean;
+  /** The screen handles horizontal drags, so the back swipe is disabled. */
+  hasDragGesture?: boolean;
+}
+
+type AnyStackRoute = { [Name in StackRouteName]: StackRoute<Name> }[StackRouteName];
+
+export const STACK_ROUTES: AnyStackRoute[] = [
+  { name: 'Filter', path: 'filter', component: FilterSheet, isSheet: true },
+  { name: 'DataSource', path: 'source', component: DataSourceScreen },
+  { name: 'QuakeList', path: 'quakes', component: QuakeListScreen },
+  { name: 'Swarm', path: 'swarms/:swarmId', component: SwarmScreen },
+  { name: 'QuakeDetail', path: 'quakes/:quakeId', component: QuakeDetailScreen },
+  { name: 'Trends', path: 'trends', component: TrendsScreen },
+  { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
+  { name: 'Settings', path: 'settings', component: SettingsScreen },
+  { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },
+  { name: 'About', path: 'about', component: AboutScreen },
+];

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Box from 'lucide-react-native/icons/box';
+import House from 'lucide-react-native/icons/house';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ComponentType } from 'react';
+import type { TabParameters } from '../../types/navigation';
+import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { ExploreScreen } from '../explore/ExploreScreen';
+import { MapScreen } from '../map/MapScreen';
+
+interface Tab {
+  name: keyof TabParameters;
+  path: string;
+  icon: LucideIcon;
+  component: ComponentType;
+}
+
+export const TABS: Tab[] = [
+  { name: 'Home', path: '', icon: House, component: DashboardScreen },
+  { name: 'Map', path: 'map', icon: MapIcon, component: MapScreen },
+  { name: 'Explore', path: 'explore', icon: Box, component: ExploreScreen },
+];

@@ -1,0 +1,26 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/ui/Button';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
+import { getFeltReportUrl, isWebUrl, USGS_URL } from '../../services/http/officialLinks';
+import { LIVE_SOURCE_ID } from '../../services/quakes/parseFeed';
+import type { Quake } from '../../types/quake';
+
+export function QuakeActions({ quake }: { quake: Quake }): ReactElement {
+  const openWebPage = useOpenWebPage();
+  return (
+    <>
+      {quake.sourceId === LIVE_SOURCE_ID && (
+        <Button label="I felt it" onPress={() => openWebPage(getFeltReportUrl(quake.id))} />
+      )}
+      {isWebUrl(quake.url) && (
+        <Button
+          label={quake.url.startsWith(`${USGS_URL}/`) ? 'Open USGS event page' : 'Open event page'}
+          variant="secondary"
+          icon={ExternalLink}
+          onPress={() => openWebPage(quake.url)}
+        />
+      )}
+    </>
+  );
+}

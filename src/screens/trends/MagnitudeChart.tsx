@@ -1,0 +1,42 @@
+import { maxIndex, range, sum } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+import type { ReactElement } from 'react';
+import { ChartCard } from '../../components/charts/ChartCard';
+import { ChartFrame } from '../../components/charts/ChartFrame';
+import { MagnitudeLegend } from '../../components/charts/MagnitudeLegend';
+import { StackedBars } from '../../components/charts/StackedBars';
+import { binByMagnitude, MAGNITUDE_BIN_WIDTH } from '../../services/charts/binByMagnitude';
+import { formatMagnitude } from '../../services/formatting/formatQuake';
+import type { QuakeSelection } from '../../types/catalog';
+
+export function MagnitudeChart({ selection }: { selection: QuakeSelection }): ReactElement | null {
+  const bins = binByMagnitude(selection);
+  if (bins.length === 0) return null;
+
+  const axisMin = Math.floor(bins[0].minMag);
+  const axisMax = Math.floor(bins[bins.length - 1].minMag) + 1;
+  const modeMin = bins[maxIndex(bins, (bin) => sum(bin.classCounts))].minMag;
+  const modeMax = modeMin + MAGNITUDE_BIN_WIDTH - 0.1;
+  const subtitle = `Most common: magnitude ${formatMagnitude(modeMin)} to ${formatMagnitude(modeMax)}`;
+
+  return (
+    <ChartCard title="Earthquakes by magnitude" subtitle={subtitle}>
+      <ChartFrame summary={`Earthquakes by magnitude. ${subtitle}.`}>
+        {(plotSize) => {
+          const scaleMagnitude = scaleLinear([axisMin, axisMax], [0, plotSize.width]);
+          const bars = bins.map(({ minMag, classCounts }) => ({
+            left: scaleMagnitude(minMag),
+            right: scaleMagnitude(minMag + MAGNITUDE_BIN_WIDTH),
+            classCounts,
+          }));
+          const xTicks = range(axisMin, axisMax).map((mag) => ({
+            position: scaleMagnitude(mag),
+            label: `M${mag}`,
+          }));
+          return <StackedBars plotSize={plotSize} bars={bars} xTicks={xTicks} />;
+        }}
+      </ChartFrame>
+      <MagnitudeLegend />
+    </ChartCard>
+  );
+}

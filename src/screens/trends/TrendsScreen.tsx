@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { FilterPills } from '../../components/quakes/FilterPills';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { TrendsView } from './TrendsView';
+
+export function TrendsScreen(): ReactElement {
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader title="Trends" />
+          <FilterPills />
+        </>
+      }
+    >
+      <TrendsView />
+    </Screen>
+  );
+}
