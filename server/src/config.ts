@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { USGS_URL } from '../../src/services/http/officialLinks';
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** Addresses whose X-Forwarded-For is trusted. A public client cannot forge its address. */
+  TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
+  USGS_URL: z.url().default(USGS_URL),
+});
+
+export type ServerConfig = z.infer<typeof configSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+export function parseConfig(environment: Environment): ServerConfig {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

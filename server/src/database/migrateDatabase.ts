@@ -1,0 +1,17 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { Migrator, type Migration } from 'kysely';
+import type { ServerContext } from '../createServerContext';
+
+/** Applied in the order of their names. A released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {};
+
+/** Both migrators take a database lock, so several instances can start at once. */
+export async function migrateDatabase({ database, pool }: ServerContext): Promise<void> {
+  await migrateJobQueue({ pgPool: pool });
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,3 @@
+import type { JobDefinition } from './JobDefinition';
+
+export const JOBS: JobDefinition[] = [];
