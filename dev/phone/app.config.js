@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Ōlaʻi',
+  slug: 'olai',
+  scheme: 'olai',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+};

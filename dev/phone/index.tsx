@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { version as appVersion } from '../../package.json';
+import { App } from '../../src/App';
+import { deviceComponents } from '../../src/components/device/deviceComponents';
+import { createDeviceServices } from '../../src/services/device/createDeviceServices';
+import { getDevUrls } from '../devUrls';
+import { SimulatedDataFrame } from '../SimulatedDataFrame';
+
+const bundlerUrl = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const { serverUrl, providersUrl } = getDevUrls(bundlerUrl.hostname, Number(bundlerUrl.port));
+
+const services = {
+  ...createDeviceServices({ usgsUrl: providersUrl, serverUrl, appVersion }),
+};
+
+registerRootComponent(() => (
+  <SimulatedDataFrame>
+    <App services={services} components={deviceComponents} />
+  </SimulatedDataFrame>
+));

@@ -1,0 +1,47 @@
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import type { Environment } from '../../server/src/config';
+import { registerFaultInjection, type ProviderFault } from './registerFaultInjection';
+import { MockUsgs } from './usgs/MockUsgs';
+import { registerUsgsRoutes } from './usgs/registerUsgsRoutes';
+
+export interface MockProviders {
+  url: string;
+  /** The settings that point the server at these mocks. */
+  serverEnvironment: Environment;
+  /** Maps a path prefix to the fault that its requests get. */
+  faults: Map<string, ProviderFault>;
+  usgs: MockUsgs;
+  /** Calls `listener` after each `POST /simulate/…`. */
+  addSimulationListener(listener: () => Promise<void>): void;
+  stopProviders(): Promise<void>;
+}
+
+/** Starts the mock of every outside service. Port 0 selects a free port. */
+export async function startMockProviders(
+  address = { host: '127.0.0.1', port: 0 },
+): Promise<MockProviders> {
+  const app = Fastify({ forceCloseConnections: true });
+  const simulationListeners: (() => Promise<void>)[] = [];
+  await app.register(cors);
+  app.addHook('onResponse', async (request) => {
+    if (!request.url.startsWith('/simulate/')) return;
+    await Promise.all(simulationListeners.map((listener) => listener()));
+  });
+  const faults = registerFaultInjection(app);
+
+  const usgs = new MockUsgs();
+  registerUsgsRoutes(app, usgs);
+
+  const url = `http://127.0.0.1:${new URL(await app.listen(address)).port}`;
+  return {
+    url,
+    serverEnvironment: {
+      USGS_URL: url,
+    },
+    faults,
+    usgs,
+    addSimulationListener: (listener) => simulationListeners.push(listener),
+    stopProviders: () => app.close(),
+  };
+}

@@ -1,0 +1,9 @@
+import { createElement } from 'react';
+import type { DeviceComponents } from '../../src/hooks/DependencyContext';
+
+/** Host elements that retain their props, so that a test can read what the native view would get. */
+export const fakeComponents: DeviceComponents = {
+  MapView: (props) => createElement('MapView', { ...props, testID: 'map' }),
+  Marker: (props) => createElement('Marker', props),
+  Polygon: (props) => createElement('Polygon', { ...props, testID: 'polygon' }),
+};
