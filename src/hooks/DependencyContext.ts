@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType, type RefAttributes } from 'react';
 import type { MapMarkerProps, MapPolygonProps, MapViewProps, Region } from 'react-native-maps';
+import type { DateTimePickerProps } from '../types/dateTimePicker';
 import type { AppServices } from '../types/services';
 
 export interface MapHandle {
@@ -8,6 +9,7 @@ export interface MapHandle {
 
 /** Native views that an entry point supplies. */
 export interface DeviceComponents {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps & RefAttributes<MapHandle>>;
   Marker: ComponentType<MapMarkerProps>;
   Polygon: ComponentType<MapPolygonProps>;

@@ -1,4 +1,10 @@
 import MapView, { Marker, Polygon } from 'react-native-maps';
 import type { DeviceComponents } from '../../hooks/DependencyContext';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 
-export const deviceComponents: DeviceComponents = { MapView, Marker, Polygon };
+export const deviceComponents: DeviceComponents = {
+  DateTimePicker: DeviceDateTimePicker,
+  MapView,
+  Marker,
+  Polygon,
+};
