@@ -1,3 +1,5 @@
+import type { VolcanoId } from './volcano';
+
 export type TabParameters = {
   Home: undefined;
   Map: undefined;
@@ -18,6 +20,10 @@ export type RouteParameters = {
   Swarm: { swarmId: string };
   QuakeDetail: { quakeId: string };
   Trends: undefined;
+  Timeline: { volcanoId?: VolcanoId } | undefined;
+  TimelineFilter: undefined;
+  Faq: undefined;
+  FaqPage: { kind: string; id: string };
   FeltShaking: undefined;
   Settings: undefined;
   HomePoint: undefined;
