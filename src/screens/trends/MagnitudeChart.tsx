@@ -5,12 +5,11 @@ import { ChartCard } from '../../components/charts/ChartCard';
 import { ChartFrame } from '../../components/charts/ChartFrame';
 import { MagnitudeLegend } from '../../components/charts/MagnitudeLegend';
 import { StackedBars } from '../../components/charts/StackedBars';
-import { binByMagnitude, MAGNITUDE_BIN_WIDTH } from '../../services/charts/binByMagnitude';
+import { MAGNITUDE_BIN_WIDTH, type MagnitudeBin } from '../../services/charts/binByMagnitude';
 import { formatMagnitude } from '../../services/formatting/formatQuake';
-import type { QuakeSelection } from '../../types/catalog';
+import { createClassCounts, getMagnitudeClass } from '../../services/quakes/magnitude';
 
-export function MagnitudeChart({ selection }: { selection: QuakeSelection }): ReactElement | null {
-  const bins = binByMagnitude(selection);
+export function MagnitudeChart({ bins }: { bins: MagnitudeBin[] }): ReactElement | null {
   if (bins.length === 0) return null;
 
   const axisMin = Math.floor(bins[0].minMag);
@@ -24,11 +23,12 @@ export function MagnitudeChart({ selection }: { selection: QuakeSelection }): Re
       <ChartFrame summary={`Earthquakes by magnitude. ${subtitle}.`}>
         {(plotSize) => {
           const scaleMagnitude = scaleLinear([axisMin, axisMax], [0, plotSize.width]);
-          const bars = bins.map(({ minMag, classCounts }) => ({
-            left: scaleMagnitude(minMag),
-            right: scaleMagnitude(minMag + MAGNITUDE_BIN_WIDTH),
-            classCounts,
-          }));
+          const bars = bins.map(({ minMag, count }) => {
+            const classCounts = createClassCounts();
+            classCounts[getMagnitudeClass(minMag)] = count;
+            const right = scaleMagnitude(minMag + MAGNITUDE_BIN_WIDTH);
+            return { left: scaleMagnitude(minMag), right, classCounts };
+          });
           const xTicks = range(axisMin, axisMax).map((mag) => ({
             position: scaleMagnitude(mag),
             label: `M${mag}`,

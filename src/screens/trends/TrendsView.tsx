@@ -48,7 +48,7 @@ export function TrendsView(): ReactElement {
             second={<DepthChart selection={selection} trends={trends} />}
           />
           <Columns
-            first={<MagnitudeChart selection={selection} />}
+            first={<MagnitudeChart bins={trends.magnitudeBins} />}
             second={<AreaChart areaCounts={trends.areaCounts} />}
           />
         </>

@@ -1,36 +1,31 @@
-import { rollups } from 'd3-array';
 import type { QuakeSelection } from '../../types/catalog';
-import { countByMagnitude, type MagnitudeCount } from '../catalog/countByMagnitude';
-import {
-  createClassCounts,
-  getMagnitudeClass,
-  NULL_MAGNITUDE,
-  roundMagnitude,
-} from '../quakes/magnitude';
+import type { SlicedTask } from '../../types/slicedTask';
+import { decodeMagnitude, roundMagnitude } from '../quakes/magnitude';
+import { processInSlices } from '../scheduling/slicedTasks';
 
 export const MAGNITUDE_BIN_WIDTH = 0.5;
 
-interface MagnitudeBin {
+export interface MagnitudeBin {
   minMag: number;
-  /** Indexed by magnitude class. */
-  classCounts: number[];
-}
-
-function sumByClass(magnitudeCounts: MagnitudeCount[]): number[] {
-  const classCounts = createClassCounts();
-  for (const { hundredths, count } of magnitudeCounts) {
-    classCounts[getMagnitudeClass(hundredths / 100)] += count;
-  }
-  return classCounts;
+  count: number;
 }
 
 /** Returns the non-empty bins of displayed magnitude, weakest first, without null magnitudes. */
-export function binByMagnitude(selection: QuakeSelection): MagnitudeBin[] {
-  return rollups(
-    countByMagnitude(selection).filter(({ hundredths }) => hundredths !== NULL_MAGNITUDE),
-    sumByClass,
-    ({ hundredths }) => Math.floor(roundMagnitude(hundredths / 100) / MAGNITUDE_BIN_WIDTH),
-  )
-    .map(([binIndex, classCounts]) => ({ minMag: binIndex * MAGNITUDE_BIN_WIDTH, classCounts }))
-    .reverse();
+export function* binByMagnitude({
+  catalog,
+  quakeIndexes,
+}: QuakeSelection): SlicedTask<MagnitudeBin[]> {
+  const counts = new Map<number, number>();
+  yield* processInSlices(quakeIndexes.length, (start, end) => {
+    for (let position = start; position < end; position++) {
+      const mag = decodeMagnitude(catalog.magnitudes[quakeIndexes[position]]);
+      if (mag === null) continue;
+      const binIndex = Math.floor(roundMagnitude(mag) / MAGNITUDE_BIN_WIDTH);
+      counts.set(binIndex, (counts.get(binIndex) ?? 0) + 1);
+    }
+  });
+  return Array.from(counts, ([binIndex, count]) => ({
+    minMag: binIndex * MAGNITUDE_BIN_WIDTH,
+    count,
+  })).sort((first, second) => first.minMag - second.minMag);
 }

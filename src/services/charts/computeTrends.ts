@@ -1,6 +1,7 @@
 import type { QuakeSelection } from '../../types/catalog';
 import type { TimeWindow } from '../../types/filter';
 import type { SlicedTask } from '../../types/slicedTask';
+import { binByMagnitude, type MagnitudeBin } from './binByMagnitude';
 import { countByArea, type AreaCount } from './countByArea';
 import { countByInterval, type IntervalCounts } from './countByInterval';
 import { computeDepthExtent, type DepthExtent } from './plotDepthOverTime';
@@ -9,6 +10,7 @@ export interface Trends extends IntervalCounts {
   /** The time axis of every chart: `timeWindow` extended to whole intervals. */
   axisWindow: TimeWindow;
   depthExtent: DepthExtent;
+  magnitudeBins: MagnitudeBin[];
   areaCounts: AreaCount[];
 }
 
@@ -22,6 +24,7 @@ export function* computeTrends(
     bins,
     axisWindow: { start: bins[0].start, end: bins[bins.length - 1].end },
     depthExtent: yield* computeDepthExtent(selection),
+    magnitudeBins: yield* binByMagnitude(selection),
     areaCounts: yield* countByArea(selection),
   };
 }
