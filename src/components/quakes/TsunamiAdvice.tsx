@@ -8,7 +8,7 @@ export function TsunamiAdvice(): ReactElement {
       tone="danger"
       icon={Waves}
       title="After strong shaking, leave the coast"
-      message="A local tsunami can arrive within minutes. Go inland or to high ground as soon as the shaking stops. Don’t wait for a siren or a warning."
+      message="A local tsunami can arrive within minutes. Go inland or to high ground as soon as the shaking stops. Don’t wait for a siren or a warning. At the shore, leave after any quake you feel."
     />
   );
 }

@@ -47,7 +47,10 @@ export function QuakeFacts({ quake }: { quake: Quake }): ReactElement {
     <ListGroup>
       {eventType !== null && <ValueRow label="Event type" value={eventType} />}
       {quake.mag !== null && quake.magType !== '' && (
-        <ValueRow label="Magnitude" value={`${formatMagnitude(quake.mag)} ${quake.magType}`} />
+        <ValueRow
+          label="Magnitude"
+          value={`${formatMagnitude(quake.mag)} (${quake.magType} scale)`}
+        />
       )}
       <ValueRow label="Depth" value={describeDepth(quake.depthKm, units)} />
       <ValueRow label="Hawaiʻi time" value={formatDateTime(quake.time)} />
