@@ -1,0 +1,44 @@
+import { useAtomValue } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import { OfferLayout } from '../../components/billing/OfferLayout';
+import { PlanOffer } from '../../components/billing/PlanOffer';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { activePlanAtom } from '../../hooks/atoms/entitlementAtoms';
+import { useCheckout } from '../../hooks/queries/useCheckout';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { IslandIllustration } from './IslandIllustration';
+import { PurchaseConfirmation } from './PurchaseConfirmation';
+
+export function PaywallScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const checkout = useCheckout();
+  const activePlan = useAtomValue(activePlanAtom);
+  const [initialPlanId] = useState(activePlan?.planId);
+  const header = <ScreenHeader title="Plans" />;
+
+  // A plan can also change without a checkout, when a pending purchase is approved.
+  const isConfirmed =
+    activePlan !== null &&
+    (activePlan.planId !== initialPlanId ||
+      activePlan.planId === 'lifetime' ||
+      checkout.outcome === 'restored');
+
+  if (isConfirmed) {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+        <PurchaseConfirmation activePlan={activePlan} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <OfferLayout
+        renderOffer={(isCompact) => <PlanOffer checkout={checkout} isCompact={isCompact} />}
+      >
+        <IslandIllustration />
+      </OfferLayout>
+    </Screen>
+  );
+}
