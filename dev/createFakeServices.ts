@@ -1,6 +1,7 @@
 import { createRecordStore } from '../src/services/storage/createRecordStore';
 import type { AppServices } from '../src/types/services';
 import type { KeyValueStore } from '../src/types/storage';
+import { FakeBilling } from './FakeBilling';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetwork } from './FakeNetwork';
@@ -10,6 +11,7 @@ const VOLCANO_VILLAGE = { lat: 19.443, lon: -155.234 };
 export interface FakeServices extends AppServices {
   fileStore: FakeFileStore;
   network: FakeNetwork;
+  billing: FakeBilling;
 }
 
 /** A phone in Volcano Village that is set to metric units and HST. */
@@ -24,12 +26,14 @@ export function createFakeServices(
     recordStore: createRecordStore(keyValueStore),
     fileStore: new FakeFileStore(),
     network,
+    billing: new FakeBilling(keyValueStore),
     requestLocation: async () => ({ status: 'granted', coordinates: VOLCANO_VILLAGE }),
     getRegionCode: () => null,
     getTimeZone: () => 'Pacific/Honolulu',
     createUuid: () => crypto.randomUUID(),
     openWebPage: async () => undefined,
     openSystemSettings: async () => undefined,
+    openSubscriptionSettings: async () => undefined,
     shareText: async () => undefined,
     playSelectionHaptic: () => undefined,
     hideSplashScreen: () => undefined,

@@ -9,6 +9,7 @@ import { ToastHost } from './components/ui/ToastHost';
 import { createAppStore } from './hooks/atoms/createAppStore';
 import { DependencyContext, useServices, type AppDependencies } from './hooks/DependencyContext';
 import { createPersistOptions, createQueryClient } from './hooks/queries/queryClient';
+import { useEntitlementSync } from './hooks/queries/useEntitlementSync';
 import { useFeedPolling } from './hooks/queries/useFeedPolling';
 import { useDeviceState } from './hooks/useDeviceState';
 import { useStartup } from './hooks/useStartup';
@@ -19,6 +20,7 @@ import { RootNavigator } from './screens/navigation/RootNavigator';
 /** Runs the work that belongs to no screen. It is a leaf, so that its updates render nothing. */
 function AppEffects(): null {
   useFeedPolling();
+  useEntitlementSync();
   return null;
 }
 

@@ -28,6 +28,7 @@ export function createBrowserServices(config: AppConfig): AppServices {
       window.open(url, '_blank', 'noopener');
     },
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
+    openSubscriptionSettings: async () => window.alert('A phone opens its subscriptions here.'),
     shareText: async (text) => window.alert(`A phone shares this text:\n\n${text}`),
   };
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { version as appVersion } from '../../package.json';
@@ -5,6 +6,7 @@ import { App } from '../../src/App';
 import { deviceComponents } from '../../src/components/device/deviceComponents';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import { getDevUrls } from '../devUrls';
+import { FakeBilling } from '../FakeBilling';
 import { SimulatedDataFrame } from '../SimulatedDataFrame';
 
 const bundlerUrl = new URL(`http://${Constants.expoConfig?.hostUri}`);
@@ -12,6 +14,7 @@ const { serverUrl, providersUrl } = getDevUrls(bundlerUrl.hostname, Number(bundl
 
 const services = {
   ...createDeviceServices({ usgsUrl: providersUrl, serverUrl, appVersion }),
+  billing: new FakeBilling(AsyncStorage),
 };
 
 registerRootComponent(() => (

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import type { Environment } from '../../server/src/config';
+import { MockGoogleOAuth } from './google/MockGoogleOAuth';
 import { registerFaultInjection, type ProviderFault } from './registerFaultInjection';
 import { MockUsgs } from './usgs/MockUsgs';
 import { registerUsgsRoutes } from './usgs/registerUsgsRoutes';
@@ -12,6 +13,7 @@ export interface MockProviders {
   /** Maps a path prefix to the fault that its requests get. */
   faults: Map<string, ProviderFault>;
   usgs: MockUsgs;
+  googleOAuth: MockGoogleOAuth;
   /** Calls `listener` after each `POST /simulate/…`. */
   addSimulationListener(listener: () => Promise<void>): void;
   stopProviders(): Promise<void>;
@@ -32,6 +34,8 @@ export async function startMockProviders(
 
   const usgs = new MockUsgs();
   registerUsgsRoutes(app, usgs);
+  const googleOAuth = new MockGoogleOAuth();
+  googleOAuth.registerRoutes(app);
 
   const url = `http://127.0.0.1:${new URL(await app.listen(address)).port}`;
   return {
@@ -41,6 +45,7 @@ export async function startMockProviders(
     },
     faults,
     usgs,
+    googleOAuth,
     addSimulationListener: (listener) => simulationListeners.push(listener),
     stopProviders: () => app.close(),
   };

@@ -27,5 +27,8 @@ export type RouteParameters = {
   FeltShaking: undefined;
   Settings: undefined;
   HomePoint: undefined;
+  Paywall: undefined;
+  Terms: undefined;
+  Privacy: undefined;
   About: undefined;
 };

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Coordinates } from './geometry';
 import type { FileStore, KeyValueStore, RecordStore } from './storage';
 
@@ -28,6 +29,7 @@ export interface AppServices {
   recordStore: RecordStore;
   fileStore: FileStore;
   network: NetworkMonitor;
+  billing: Billing;
   requestLocation(): Promise<LocationResult>;
   /** ISO 3166 code of the device's region setting. */
   getRegionCode(): string | null;
@@ -36,6 +38,7 @@ export interface AppServices {
   createUuid(): string;
   openWebPage(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  openSubscriptionSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   playSelectionHaptic(): void;
   hideSplashScreen(): void;

@@ -6,6 +6,9 @@ import { DataSourceScreen } from '../dataSource/DataSourceScreen';
 import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
 import { FilterSheet } from '../filter/FilterSheet';
 import { HomePointScreen } from '../homePoint/HomePointScreen';
+import { PrivacyScreen } from '../legal/PrivacyScreen';
+import { TermsScreen } from '../legal/TermsScreen';
+import { PaywallScreen } from '../paywall/PaywallScreen';
 import { QuakeDetailScreen } from '../quakeDetail/QuakeDetailScreen';
 import { QuakeListScreen } from '../quakeList/QuakeListScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -37,5 +40,8 @@ export const STACK_ROUTES: AnyStackRoute[] = [
   { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
   { name: 'Settings', path: 'settings', component: SettingsScreen },
   { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },
+  { name: 'Paywall', path: 'plans', component: PaywallScreen },
+  { name: 'Terms', path: 'terms', component: TermsScreen },
+  { name: 'Privacy', path: 'privacy', component: PrivacyScreen },
   { name: 'About', path: 'about', component: AboutScreen },
 ];

@@ -1,5 +1,7 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -11,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { formatCoordinates } from '../../services/formatting/formatDistance';
 import { DisplaySettings } from './DisplaySettings';
+import { PlanSettings } from './PlanSettings';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -27,6 +30,7 @@ export function SettingsScreen(): ReactElement {
           />
         </ListGroup>
         <DisplaySettings />
+        <PlanSettings />
         <SectionHeader title="Ōlaʻi" />
         <ListGroup>
           <ListRow
@@ -34,6 +38,12 @@ export function SettingsScreen(): ReactElement {
             title="About"
             subtitle="Version and data credits"
             onPress={() => navigation.navigate('About')}
+          />
+          <ListRow icon={Shield} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <ListRow
+            icon={FileText}
+            title="Terms of use"
+            onPress={() => navigation.navigate('Terms')}
           />
         </ListGroup>
       </ScrollContent>

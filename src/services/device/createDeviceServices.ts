@@ -10,8 +10,10 @@ import { z } from 'zod';
 import type { AppConfig, AppServices } from '../../types/services';
 import { USGS_URL } from '../http/officialLinks';
 import { createRecordStore } from '../storage/createRecordStore';
+import { createDeviceBilling } from './createDeviceBilling';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
+import { openSubscriptionSettings } from './openSubscriptionSettings';
 import { requestDeviceLocation } from './requestDeviceLocation';
 
 const expoConfigSchema = z.object({
@@ -32,6 +34,7 @@ export function createDeviceServices(config: AppConfig = readBuildConfig()): App
     recordStore: createRecordStore(AsyncStorage),
     fileStore: deviceFileStore,
     network: deviceNetworkMonitor,
+    billing: createDeviceBilling(),
     requestLocation: requestDeviceLocation,
     getRegionCode: () => getLocales()[0].regionCode,
     getTimeZone: () => getCalendars()[0].timeZone ?? 'Pacific/Honolulu',
@@ -40,6 +43,7 @@ export function createDeviceServices(config: AppConfig = readBuildConfig()): App
       await openBrowserAsync(url);
     },
     openSystemSettings: () => Linking.openSettings(),
+    openSubscriptionSettings,
     async shareText(message) {
       await Share.share({ message });
     },
