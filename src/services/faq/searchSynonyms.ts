@@ -1,0 +1,53 @@
+import { extractAllTerms, extractKeyTerms } from './searchTerms';
+
+/** Maps the FAQ's wording to other words and phrases that people type for it. */
+const SYNONYMS: Record<string, string[]> = {
+  Kamaʻehuakanaloa: ['Lōʻihi', 'Kamaʻehu', 'new island', 'next island'],
+  'Mauna Kea': ['Maunakea'],
+  'Mauna Loa': ['Maunaloa'],
+  Puʻuʻōʻō: ['Puʻu ʻŌʻō'],
+  earthquake: ['quake', 'temblor'],
+  tsunami: ['tidal wave'],
+  vog: ['smog', 'haze'],
+  'sulfur dioxide': ['SO2', 'sulphur'],
+  'carbon dioxide': ['CO2'],
+  'Thirty Meter Telescope': ['TMT'],
+  'national park': ['HVNP', 'HAVO'],
+  'hot spot': ['hotspot'],
+  'live cameras': ['webcam', 'cam', 'livestream'],
+  photograph: ['photo', 'picture', 'photography'],
+  phone: ['iPhone', 'smartphone'],
+  'child children': ['kid', 'keiki', 'baby', 'toddler', 'child', 'children'],
+  pets: ['dog', 'cat'],
+  home: ['house'],
+  largest: ['biggest', 'strongest'],
+  tall: ['height', 'elevation'],
+  big: ['size'],
+  old: ['age'],
+  hot: ['temperature'],
+  fast: ['speed'],
+  cost: ['fee', 'price', 'ticket'],
+  killed: ['die', 'death', 'dead'],
+  safe: ['safety'],
+  now: ['today', 'tonight'],
+  'pronounce say': ['pronunciation', 'pronounce'],
+  predicted: ['forecast'],
+  visit: ['vacation', 'trip'],
+};
+
+const SYNONYM_RULES = Object.entries(SYNONYMS).flatMap(([wording, phrases]) =>
+  phrases.map((phrase) => ({ phrase: joinTerms(phrase), terms: extractKeyTerms(wording) })),
+);
+
+/** The outer spaces make a substring test match whole words only. */
+function joinTerms(text: string): string {
+  return ` ${extractAllTerms(text).join(' ')} `;
+}
+
+/** Returns the terms of the FAQ's wording for each synonym in `query`. */
+export function findSynonymTerms(query: string): string[] {
+  const queryText = joinTerms(query);
+  return SYNONYM_RULES.filter(({ phrase }) => queryText.includes(phrase)).flatMap(
+    ({ terms }) => terms,
+  );
+}
