@@ -13,7 +13,9 @@ import { QuakeDetailScreen } from '../quakeDetail/QuakeDetailScreen';
 import { QuakeListScreen } from '../quakeList/QuakeListScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SwarmScreen } from '../swarm/SwarmScreen';
+import { TimelineFilterSheet } from '../timeline/TimelineFilterSheet';
 import { TrendsScreen } from '../trends/TrendsScreen';
+import { FaqPageScreen, FaqScreen, TimelineScreen } from './lazyLearnScreens';
 
 export type StackRouteName = Exclude<keyof RouteParameters, 'Tabs'>;
 
@@ -37,6 +39,15 @@ export const STACK_ROUTES: AnyStackRoute[] = [
   { name: 'Swarm', path: 'swarms/:swarmId', component: SwarmScreen },
   { name: 'QuakeDetail', path: 'quakes/:quakeId', component: QuakeDetailScreen },
   { name: 'Trends', path: 'trends', component: TrendsScreen },
+  { name: 'Timeline', path: 'timeline', component: TimelineScreen },
+  {
+    name: 'TimelineFilter',
+    path: 'timeline/filter',
+    component: TimelineFilterSheet,
+    isSheet: true,
+  },
+  { name: 'Faq', path: 'faq', component: FaqScreen },
+  { name: 'FaqPage', path: 'faq/:kind/:id', component: FaqPageScreen },
   { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
   { name: 'Settings', path: 'settings', component: SettingsScreen },
   { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },

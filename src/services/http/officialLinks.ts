@@ -1,6 +1,9 @@
 export const USGS_URL = 'https://earthquake.usgs.gov';
 export const CIVIL_DEFENSE_URL = 'https://www.hawaiicounty.gov/departments/civil-defense';
 export const TSUNAMI_CENTER_URL = 'https://www.tsunami.gov';
+export const TSUNAMI_ZONES_URL = 'https://dod.hawaii.gov/hiema/tsunami';
+export const HVO_URL = 'https://www.usgs.gov/observatories/hvo';
+export const VOG_DASHBOARD_URL = 'https://vog.ivhhn.org';
 
 export function getEventPageUrl(quakeId: string): string {
   return `${USGS_URL}/earthquakes/eventpage/${encodeURIComponent(quakeId)}`;
