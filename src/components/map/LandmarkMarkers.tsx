@@ -26,7 +26,8 @@ function StaticMarker({ label, coordinates, children }: StaticMarkerProps): Reac
       accessibilityLabel={label}
       coordinate={{ latitude: coordinates.lat, longitude: coordinates.lon }}
       anchor={CENTER_ANCHOR}
-      tracksViewChanges={false}
+      // Android redraws a child view after its layout only while it tracks changes.
+      tracksViewChanges
       zIndex={0}
     >
       {children}

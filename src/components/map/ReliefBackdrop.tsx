@@ -12,6 +12,11 @@ import { isInRegion } from '../../services/geometry/regions';
 
 const RELIEF_IMAGES = { dark: darkRelief, light: lightRelief };
 const NEIGHBOR_ISLANDS = { ...HAWAII_LAND, coordinates: HAWAII_LAND.coordinates.slice(1) };
+/** Omits Antarctica, which this projection stretches into a band across the whole map. */
+const MAPPED_WORLD_LAND = {
+  ...WORLD_LAND,
+  coordinates: WORLD_LAND.coordinates.filter(([ring]) => ring.some(([, lat]) => lat > -60)),
+};
 /** No other land lies within half this distance of Hawaii. */
 const MAX_HAWAII_VIEW_KM = 5000;
 
@@ -48,7 +53,7 @@ export const ReliefBackdrop = memo(function ReliefBackdrop({
       <Svg {...size} style={styles.layer}>
         {!showsOnlyHawaii(projection) && (
           <Path
-            d={projectGeometry(WORLD_LAND)}
+            d={projectGeometry(MAPPED_WORLD_LAND)}
             fill={colors.land}
             stroke={colors.coastline}
             strokeWidth={0.4}

@@ -8,7 +8,6 @@ import { useTheme } from '../../hooks/useTheme';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { getBoundingBoxCenter } from '../../services/geometry/boundingBox';
 import { HAWAII_LAND } from '../../services/geometry/coastlines';
-import { wrapLongitude } from '../../services/geometry/createMapProjection';
 import { VOLCANOES } from '../../services/geometry/volcanoes';
 import { applyOpacity } from '../../styles/applyOpacity';
 import { createGoogleMapStyle } from '../../styles/createGoogleMapStyle';
@@ -18,20 +17,27 @@ import { HomeMarker, VolcanoMarker } from './LandmarkMarkers';
 
 /** Beyond this view width the volcano labels would overlap. */
 const MAX_LABELLED_LONGITUDE_DELTA = 4;
-/** A region of 360 degrees has equal east and west bounds, which Android reads as zero width. */
-const MAX_LONGITUDE_DELTA = 200;
+/** The platform maps cannot fit the whole world on a phone, so a wider area shows the Pacific. */
+const PACIFIC_REGION: Region = {
+  latitude: 10,
+  longitude: -165,
+  latitudeDelta: 130,
+  longitudeDelta: 200,
+};
 
 const COASTLINE_RINGS = HAWAII_LAND.coordinates.map(([ring]) =>
   ring.map(([longitude, latitude]) => ({ latitude, longitude })),
 );
 
 function convertToMapRegion(bbox: BoundingBox): Region {
+  const longitudeDelta = bbox.maxLon - bbox.minLon;
+  if (longitudeDelta > PACIFIC_REGION.longitudeDelta) return PACIFIC_REGION;
   const center = getBoundingBoxCenter(bbox);
   return {
     latitude: center.lat,
-    longitude: wrapLongitude(center.lon),
+    longitude: center.lon,
     latitudeDelta: bbox.maxLat - bbox.minLat,
-    longitudeDelta: Math.min(bbox.maxLon - bbox.minLon, MAX_LONGITUDE_DELTA),
+    longitudeDelta,
   };
 }
 

@@ -10,16 +10,18 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useServices } from '../../hooks/DependencyContext';
-import { SPACING } from '../../styles/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { RADII, SPACING } from '../../styles/tokens';
 import { DATA_CREDITS } from './dataCredits';
 
 export function AboutScreen(): ReactElement {
   const { config } = useServices();
+  const { colors } = useTheme();
   return (
     <Screen header={<ScreenHeader title="About" />}>
       <ScrollContent>
         <View style={styles.identity}>
-          <Image source={appIcon} alt="" style={styles.icon} />
+          <Image source={appIcon} alt="" style={[styles.icon, { borderColor: colors.border }]} />
           <AppText preset="title">Ōlaʻi</AppText>
           <AppText preset="caption" color="textTertiary">
             Version {config.appVersion}
@@ -42,5 +44,11 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingTop: SPACING.sm },
-  icon: { width: 88, height: 88, marginBottom: SPACING.md },
+  icon: {
+    width: 88,
+    height: 88,
+    marginBottom: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+  },
 });

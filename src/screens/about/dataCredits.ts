@@ -1,4 +1,4 @@
-import { USGS_URL } from '../../services/http/officialLinks';
+import { HVO_URL, USGS_URL } from '../../services/http/officialLinks';
 
 export const DATA_CREDITS = [
   {
@@ -9,7 +9,7 @@ export const DATA_CREDITS = [
   {
     title: 'USGS Hawaiian Volcano Observatory',
     subtitle: 'Volcano status, notices, tilt and webcams',
-    url: 'https://www.usgs.gov/observatories/hvo',
+    url: HVO_URL,
   },
   {
     title: 'NOAA Mauna Loa Observatory',

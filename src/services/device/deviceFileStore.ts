@@ -21,16 +21,16 @@ export const deviceFileStore: FileStore = {
   },
 
   async writeFile(filename, content) {
-    const temporaryFilename = `${filename}.tmp`;
+    // Synchronous calls keep two writes of one file from interleaving.
+    const temporaryFile = getFile(`${filename}.tmp`);
     try {
-      // Synchronous calls keep two writes of one file from interleaving.
-      const temporaryFile = getFile(temporaryFilename);
       temporaryFile.create({ overwrite: true });
       temporaryFile.write(content);
-      temporaryFile.moveSync(getFile(filename), { overwrite: true });
-    } finally {
-      deleteIfPresent(getFile(temporaryFilename));
+    } catch (error) {
+      deleteIfPresent(temporaryFile);
+      throw error;
     }
+    temporaryFile.moveSync(getFile(filename), { overwrite: true });
   },
 
   async deleteFile(filename) {

@@ -13,5 +13,5 @@ export const REGION_VIEWPORTS: Record<RegionId, BoundingBox> = {
   bigIsland: ISLAND_VIEWPORT,
   bigIslandLoihi: ISLAND_VIEWPORT,
   hawaii: { minLat: 18.5, maxLat: 22.5, minLon: -160.6, maxLon: -154.4 },
-  world: { minLat: -75, maxLat: 80, minLon: -380, maxLon: -20 },
+  world: { minLat: -62, maxLat: 80, minLon: -385, maxLon: -25 },
 };
