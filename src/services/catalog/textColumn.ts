@@ -1,32 +1,60 @@
-import type { TextColumn } from '../../types/catalog';
+import type { TextColumn, TextColumnName } from '../../types/catalog';
+import { ensureCapacity } from './ensureCapacity';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 const textEncoder = new TextEncoder();
-const textDecoder = new TextDecoder();
+const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
-export function createTextColumn(rowValues: string[]): TextColumn {
-  const codeByValue = new Map<string, number>();
-  const codes = new Uint32Array(rowValues.length);
-  let codeUnitCount = 0;
-  rowValues.forEach((value, rowIndex) => {
-    let code = codeByValue.get(value);
-    if (code === undefined) {
-      code = codeByValue.size;
-      codeByValue.set(value, code);
-      codeUnitCount += value.length;
-    }
-    codes[rowIndex] = code;
-  });
-
-  const offsets = new Uint32Array(codeByValue.size + 1);
-  const bytes = new Uint8Array(codeUnitCount * MAX_UTF8_BYTES_PER_CODE_UNIT);
-  codeByValue.forEach((code, value) => {
-    const { written } = textEncoder.encodeInto(value, bytes.subarray(offsets[code]));
-    offsets[code + 1] = offsets[code] + written;
-  });
-  return { codes, offsets, bytes: bytes.slice(0, offsets[codeByValue.size]) };
+interface DictionaryBuilder {
+  hasValue(value: string): boolean;
+  /** Returns the code of `value`, which is added if it is new. */
+  encodeValue(value: string): number;
+  getDictionary(): Omit<TextColumn, 'codes'>;
 }
+
+export function createDictionaryBuilder(): DictionaryBuilder {
+  const codeByValue = new Map<string, number>();
+  let offsets = new Uint32Array(1);
+  let bytes = new Uint8Array(0);
+
+  function addValue(value: string): number {
+    const code = codeByValue.size;
+    const start = offsets[code];
+    bytes = ensureCapacity(bytes, start + value.length * MAX_UTF8_BYTES_PER_CODE_UNIT, Uint8Array);
+    offsets = ensureCapacity(offsets, code + 2, Uint32Array);
+    offsets[code + 1] = start + textEncoder.encodeInto(value, bytes.subarray(start)).written;
+    codeByValue.set(value, code);
+    return code;
+  }
+
+  return {
+    hasValue: (value) => codeByValue.has(value),
+    encodeValue: (value) => codeByValue.get(value) ?? addValue(value),
+    getDictionary: () => ({
+      offsets: offsets.slice(0, codeByValue.size + 1),
+      bytes: bytes.slice(0, offsets[codeByValue.size]),
+    }),
+  };
+}
+
+/** Calls `createValue` for each text column. The order is a part of the catalog file format. */
+export function mapTextColumns<Value>(
+  createValue: (columnName: TextColumnName) => Value,
+): Record<TextColumnName, Value> {
+  return {
+    id: createValue('id'),
+    aliases: createValue('aliases'),
+    placeOffset: createValue('placeOffset'),
+    placeName: createValue('placeName'),
+    urlTemplate: createValue('urlTemplate'),
+    magType: createValue('magType'),
+    type: createValue('type'),
+    status: createValue('status'),
+  };
+}
+
+export const TEXT_COLUMN_NAMES = Object.values(mapTextColumns((columnName) => columnName));
 
 function decodeValue({ offsets, bytes }: TextColumn, code: number): string {
   return textDecoder.decode(bytes.subarray(offsets[code], offsets[code + 1]));

@@ -1,52 +1,96 @@
 import type { Quake } from '../../types/quake';
+import {
+  getMember,
+  parseNumber,
+  parseText,
+  readFeatureProperties,
+  type FeatureProperties,
+} from './featureProperties';
 import { MAX_MAGNITUDE, MIN_MAGNITUDE } from './magnitude';
+import { parseTime } from './parseTime';
+
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 /** The part of a feature that is missing or invalid. */
-export type SkipReason = 'geometry' | 'time';
+export type SkipReason = 'geometry' | 'coordinates' | 'axisOrder' | 'magnitude' | 'time';
 
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
+type Hypocenter = Pick<Quake, 'lat' | 'lon' | 'depthKm'>;
+
+function readHypocenter(geometry: unknown, properties: FeatureProperties): Hypocenter | SkipReason {
+  const coordinates = getMember(geometry, 'coordinates');
+  const isPoint = parseText(getMember(geometry, 'type')).toLowerCase() === 'point';
+  if (!isPoint || !Array.isArray(coordinates)) return 'geometry';
+
+  const lon = parseNumber(coordinates[0]);
+  const lat = parseNumber(coordinates[1]);
+  if (lon === null || lat === null || Math.abs(lon) > 360) return 'coordinates';
+  if (Math.abs(lat) > 90) {
+    return Math.abs(lon) <= 90 && Math.abs(lat) <= 360 ? 'axisOrder' : 'coordinates';
+  }
+  if (lon !== lat && lon === parseNumber(properties.lat ?? properties.latitude)) return 'axisOrder';
+
+  return {
+    lat,
+    // Catalogs that span the antimeridian continue past 180 degrees.
+    lon: Math.abs(lon) > 180 ? lon - 360 * Math.sign(lon) : lon,
+    // The property takes precedence because EMSC negates the third coordinate.
+    depthKm: parseNumber(properties.depthkm ?? properties.depth) ?? parseNumber(coordinates[2]),
+  };
 }
 
-function readNumber(value: unknown, min = -Infinity, max = Infinity): number | null {
-  return typeof value === 'number' && value >= min && value <= max ? value : null;
+function readMagnitude(properties: FeatureProperties): number | null {
+  const mag = parseNumber(properties.mag) ?? parseNumber(properties.magnitude);
+  return mag !== null && mag >= MIN_MAGNITUDE && mag <= MAX_MAGNITUDE ? mag : null;
 }
 
-function readText(value: unknown): string {
-  return typeof value === 'string' ? value : '';
+function readOriginTime(properties: FeatureProperties): number | null {
+  const { time, origintime, timestamp, datetime, date } = properties;
+  const originTime =
+    parseTime(time) ?? parseTime(origintime) ?? parseTime(timestamp) ?? parseTime(datetime);
+  if (originTime !== null) return originTime;
+
+  // Reading `date` alone would move a quake with a separate time of day to midnight.
+  const timeOfDay = parseText(time ?? origintime);
+  if (timeOfDay === '') return parseTime(date);
+  return parseTime(`${parseText(date).slice(0, ISO_DATE_LENGTH)}T${timeOfDay}`);
 }
 
 /** Converts one GeoJSON feature. A schema library is too slow for 300,000 calls without a JIT. */
-export function parseQuakeFeature(feature: unknown, sourceId: string): Quake | SkipReason {
-  if (!isObject(feature) || !isObject(feature.geometry)) return 'geometry';
-  const { type, coordinates } = feature.geometry;
-  if (type !== 'Point' || !Array.isArray(coordinates)) return 'geometry';
-  const lon = readNumber(coordinates[0], -180, 180);
-  const lat = readNumber(coordinates[1], -90, 90);
-  if (lon === null || lat === null) return 'geometry';
-
-  const properties = isObject(feature.properties) ? feature.properties : {};
-  const time = readNumber(properties.time);
+export function parseQuakeFeature(
+  feature: unknown,
+  sourceId: string,
+  options?: { isMagnitudeRequired: boolean },
+): Quake | SkipReason {
+  const properties = readFeatureProperties(feature);
+  const hypocenter = readHypocenter(getMember(feature, 'geometry'), properties);
+  if (typeof hypocenter === 'string') return hypocenter;
+  const mag = readMagnitude(properties);
+  if (mag === null && options?.isMagnitudeRequired) return 'magnitude';
+  const time = readOriginTime(properties);
   if (time === null) return 'time';
 
-  const id = readText(feature.id);
-  const aliases = readText(properties.ids)
+  const { place, locality, location, flynnregion, region } = properties;
+  // GIS tools put a row number in the feature's `id`, and keep the event's id as a property.
+  const id = parseText(
+    properties.id ?? properties.eventid ?? properties.publicid ?? getMember(feature, 'id'),
+  );
+  const aliases = parseText(properties.ids)
     .split(',')
     .filter((alias) => alias !== '' && alias !== id);
   return {
     id,
     ids: [id, ...aliases],
     time,
-    updated: readNumber(properties.updated) ?? time,
-    lat,
-    lon,
-    depthKm: readNumber(coordinates[2]),
-    mag: readNumber(properties.mag, MIN_MAGNITUDE, MAX_MAGNITUDE),
-    magType: readText(properties.magType),
-    place: readText(properties.place),
-    url: readText(properties.url),
-    type: readText(properties.type),
-    status: readText(properties.status),
+    updated: parseTime(properties.updated) ?? time,
+    lat: hypocenter.lat,
+    lon: hypocenter.lon,
+    depthKm: hypocenter.depthKm,
+    mag,
+    magType: parseText(properties.magtype ?? properties.magnitudetype),
+    place: parseText(place ?? locality ?? location ?? flynnregion ?? region),
+    url: parseText(properties.url),
+    type: parseText(properties.type),
+    status: parseText(properties.status),
     sourceId,
   };
 }
