@@ -5,6 +5,7 @@ import { readCachedFeeds } from '../services/quakes/feedCache';
 import { liveViewRecord } from '../services/storage/liveViewRecord';
 import { FONT_ASSETS } from '../styles/fontAssets';
 import { feedStoresAtom } from './atoms/feedAtoms';
+import { restoreHistoricViewAtom } from './atoms/historicAtoms';
 import { servicesAtom } from './atoms/servicesAtom';
 import { liveViewAtom } from './atoms/sourceAtoms';
 
@@ -13,6 +14,7 @@ const restoreStateAtom = atom(null, async (get, set) => {
   const [cachedFeeds] = await Promise.all([readCachedFeeds(fileStore), recordStore.loadRecords()]);
   set(feedStoresAtom, cachedFeeds);
   set(liveViewAtom, { ...recordStore.getRecord(liveViewRecord), query: '' });
+  await set(restoreHistoricViewAtom);
 });
 
 /** Loads the fonts and the stored state. Returns whether the first screen can render. */

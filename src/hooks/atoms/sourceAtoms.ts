@@ -1,4 +1,5 @@
 import { atom } from 'jotai';
+import { historicViewRecord } from '../../services/historic/historicRecords';
 import { LIVE_SOURCES } from '../../services/quakes/liveSources';
 import { isRelativeRange } from '../../services/quakes/timeRanges';
 import { liveViewRecord, type LiveView } from '../../services/storage/liveViewRecord';
@@ -47,8 +48,33 @@ export const saveLiveViewAtom = atom(null, (get) => {
     .catch(() => undefined);
 });
 
-export const selectLiveSourceAtom = atom(null, (_get, set, sourceId: LiveSourceId) => {
+/** Makes the current historic source and filter, or their absence, those of the next launch. */
+export const saveHistoricViewAtom = atom(null, (get) => {
+  const view = get(historicViewAtom);
+  const storedView = view && {
+    sourceId: view.source.id,
+    region: view.filter.region,
+    range: view.filter.range,
+  };
+  get(servicesAtom)
+    .recordStore.updateRecord(historicViewRecord, () => storedView)
+    .catch(() => undefined);
+});
+
+/** Displays every quake of a historic source. */
+export const showHistoricDataAtom = atom(null, (_get, set, data: HistoricData) => {
+  const filter: Filter = { region: data.source.enclosingRegion, range: 'all', query: '' };
+  set(historicViewAtom, { ...data, filter });
+  set(saveHistoricViewAtom);
+});
+
+export const closeHistoricViewAtom = atom(null, (_get, set) => {
   set(historicViewAtom, null);
+  set(saveHistoricViewAtom);
+});
+
+export const selectLiveSourceAtom = atom(null, (_get, set, sourceId: LiveSourceId) => {
+  set(closeHistoricViewAtom);
   set(liveViewAtom, (view) => ({
     ...view,
     sourceId,

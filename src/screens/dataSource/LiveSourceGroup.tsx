@@ -20,7 +20,7 @@ const ROW_DETAILS = {
   },
 };
 
-export function LiveSourceGroup(): ReactElement {
+export function LiveSourceGroup({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const source = useAtomValue(sourceAtom);
   const selectLiveSource = useSetAtom(selectLiveSourceAtom);
@@ -40,6 +40,7 @@ export function LiveSourceGroup(): ReactElement {
             title={LIVE_SOURCES[sourceId].label}
             {...ROW_DETAILS[sourceId]}
             isSelected={source.id === sourceId}
+            isDisabled={isDisabled}
             onPress={() => selectSource(sourceId)}
           />
         ))}

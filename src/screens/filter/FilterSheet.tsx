@@ -5,12 +5,19 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { RadioRow } from '../../components/ui/RadioRow';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Sheet } from '../../components/ui/Sheet';
-import { filterAtom, saveLiveViewAtom, sourceAtom } from '../../hooks/atoms/sourceAtoms';
+import {
+  filterAtom,
+  historicViewAtom,
+  saveHistoricViewAtom,
+  saveLiveViewAtom,
+  sourceAtom,
+} from '../../hooks/atoms/sourceAtoms';
 import { RANGE_LABELS } from '../../services/formatting/formatFilter';
 import { formatDate } from '../../services/formatting/formatTime';
 import { REGION_IDS, REGIONS } from '../../services/geometry/regions';
 import { RELATIVE_RANGE_IDS } from '../../services/quakes/timeRanges';
 import type { Filter, RegionId } from '../../types/filter';
+import { DateRangeFields } from './DateRangeFields';
 
 const RANGE_IDS = { live: RELATIVE_RANGE_IDS, historic: [...RELATIVE_RANGE_IDS, 'all'] as const };
 
@@ -24,11 +31,12 @@ const REGION_DESCRIPTIONS: Record<RegionId, string> = {
 export function FilterSheet(): ReactElement {
   const source = useAtomValue(sourceAtom);
   const [filter, changeFilter] = useAtom(filterAtom);
-  const saveLiveView = useSetAtom(saveLiveViewAtom);
+  const historicView = useAtomValue(historicViewAtom);
+  const saveView = useSetAtom(historicView ? saveHistoricViewAtom : saveLiveViewAtom);
 
   function applyChanges(changes: Partial<Filter>): void {
     changeFilter(changes);
-    if (source.kind === 'live') saveLiveView();
+    saveView();
   }
 
   return (
@@ -39,10 +47,18 @@ export function FilterSheet(): ReactElement {
         value={typeof filter.range === 'string' ? filter.range : null}
         onChange={(range) => applyChanges({ range })}
       />
-      {source.kind === 'historic' && (
-        <AppText preset="caption" color="textSecondary">
-          Ranges count back from this source’s newest quake, on {formatDate(source.newestTime)}.
-        </AppText>
+      {historicView && (
+        <>
+          <AppText preset="caption" color="textSecondary">
+            Ranges count back from this source’s newest quake, on{' '}
+            {formatDate(historicView.source.newestTime)}.
+          </AppText>
+          <DateRangeFields
+            catalog={historicView.catalog}
+            range={filter.range}
+            onChange={(range) => applyChanges({ range })}
+          />
+        </>
       )}
       <ListGroup>
         {REGION_IDS.map((region) => (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ExportButton } from '../../components/quakes/ExportButton';
 import { FilterPills } from '../../components/quakes/FilterPills';
 import { QuakeSearchField } from '../../components/quakes/QuakeSearchField';
 import { Screen } from '../../components/ui/Screen';
@@ -15,7 +16,7 @@ export function QuakeListScreen(): ReactElement {
     <Screen
       header={
         <>
-          <ScreenHeader title={title} />
+          <ScreenHeader title={title} action={<ExportButton />} />
           <FilterPills hasSearchField />
           <QuakeSearchField />
         </>

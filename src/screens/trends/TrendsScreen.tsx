@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ExportButton } from '../../components/quakes/ExportButton';
 import { FilterPills } from '../../components/quakes/FilterPills';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -9,7 +10,7 @@ export function TrendsScreen(): ReactElement {
     <Screen
       header={
         <>
-          <ScreenHeader title="Trends" />
+          <ScreenHeader title="Trends" action={<ExportButton />} />
           <FilterPills />
         </>
       }
