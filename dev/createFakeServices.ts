@@ -2,14 +2,17 @@ import { createRecordStore } from '../src/services/storage/createRecordStore';
 import type { AppServices } from '../src/types/services';
 import type { KeyValueStore } from '../src/types/storage';
 import { FakeBilling } from './FakeBilling';
+import { FakeFileExchange } from './FakeFileExchange';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetwork } from './FakeNetwork';
+import { nodeCatalogServices } from './nodeCatalogServices';
 
 const VOLCANO_VILLAGE = { lat: 19.443, lon: -155.234 };
 
 export interface FakeServices extends AppServices {
   fileStore: FakeFileStore;
+  fileExchange: FakeFileExchange;
   network: FakeNetwork;
   billing: FakeBilling;
 }
@@ -25,12 +28,14 @@ export function createFakeServices(
     keyValueStore,
     recordStore: createRecordStore(keyValueStore),
     fileStore: new FakeFileStore(),
+    fileExchange: new FakeFileExchange(),
     network,
     billing: new FakeBilling(keyValueStore),
     requestLocation: async () => ({ status: 'granted', coordinates: VOLCANO_VILLAGE }),
     getRegionCode: () => null,
     getTimeZone: () => 'Pacific/Honolulu',
     createUuid: () => crypto.randomUUID(),
+    ...nodeCatalogServices,
     openWebPage: async () => undefined,
     openSystemSettings: async () => undefined,
     openSubscriptionSettings: async () => undefined,

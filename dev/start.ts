@@ -6,6 +6,9 @@ import { DEFAULT_APP_PORT, getDevUrls } from './devUrls';
 import { startMockProviders } from './providers/startMockProviders';
 import { startDevServer } from './startDevServer';
 
+/** A temporary database refetches the history at every start, so it gets a short one. */
+const TEMPORARY_HISTORY_QUAKE_COUNT = 8000;
+
 const { values: options } = parseArgs({
   options: {
     live: { type: 'boolean', default: false },
@@ -52,6 +55,9 @@ async function startDevelopment(): Promise<void> {
   const providers = options.live
     ? null
     : await startMockProviders({ host, port: Number(new URL(providersUrl).port) });
+  if (providers && options['temporary-database']) {
+    providers.fdsn.historyQuakeCount = TEMPORARY_HISTORY_QUAKE_COUNT;
+  }
 
   const databaseName = await selectDatabaseName();
   const environment = {

@@ -1,7 +1,9 @@
 import { inspectFeeds } from './inspect/inspectFeeds';
+import { inspectQuakes } from './inspect/inspectQuakes';
 
 const SUBCOMMANDS = new Map<string, (filePaths: string[]) => Promise<unknown>>([
   ['feeds', inspectFeeds],
+  ['quakes', inspectQuakes],
 ]);
 
 async function runSubcommand([name, ...filePaths]: string[]): Promise<unknown> {

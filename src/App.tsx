@@ -12,6 +12,7 @@ import { createPersistOptions, createQueryClient } from './hooks/queries/queryCl
 import { useEntitlementSync } from './hooks/queries/useEntitlementSync';
 import { useFeedPolling } from './hooks/queries/useFeedPolling';
 import { useDeviceState } from './hooks/useDeviceState';
+import { useHistoricAccess } from './hooks/useHistoricAccess';
 import { useStartup } from './hooks/useStartup';
 import { ThemeContext, usePreferredTheme } from './hooks/useTheme';
 import { CrashScreen } from './screens/crash/CrashScreen';
@@ -21,6 +22,7 @@ import { RootNavigator } from './screens/navigation/RootNavigator';
 function AppEffects(): null {
   useFeedPolling();
   useEntitlementSync();
+  useHistoricAccess();
   return null;
 }
 

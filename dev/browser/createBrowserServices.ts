@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { computeWebSha256 } from '../../src/services/catalog/computeWebSha256';
 import type { AppConfig, AppServices, NetworkMonitor } from '../../src/types/services';
 import { createFakeServices } from '../createFakeServices';
+import { browserFileExchange } from './browserFileExchange';
 import { browserFileStore } from './browserFileStore';
+import { fetchBundledCatalog } from './fetchBundledCatalog';
 
 const browserNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
@@ -21,6 +24,9 @@ export function createBrowserServices(config: AppConfig): AppServices {
     config,
     fetch: (url, init) => fetch(url, { cache: 'no-cache', ...init }),
     fileStore: browserFileStore,
+    fileExchange: browserFileExchange,
+    computeSha256: computeWebSha256,
+    readBundledCatalog: fetchBundledCatalog,
     network: browserNetworkMonitor,
     getRegionCode: () => new Intl.Locale(navigator.language).region ?? null,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -3,7 +3,9 @@ import Fastify from 'fastify';
 import type { Environment } from '../../server/src/config';
 import { MockGoogleOAuth } from './google/MockGoogleOAuth';
 import { registerFaultInjection, type ProviderFault } from './registerFaultInjection';
+import { MockFdsn } from './usgs/MockFdsn';
 import { MockUsgs } from './usgs/MockUsgs';
+import { registerFdsnRoutes } from './usgs/registerFdsnRoutes';
 import { registerUsgsRoutes } from './usgs/registerUsgsRoutes';
 
 export interface MockProviders {
@@ -13,6 +15,7 @@ export interface MockProviders {
   /** Maps a path prefix to the fault that its requests get. */
   faults: Map<string, ProviderFault>;
   usgs: MockUsgs;
+  fdsn: MockFdsn;
   googleOAuth: MockGoogleOAuth;
   /** Calls `listener` after each `POST /simulate/…`. */
   addSimulationListener(listener: () => Promise<void>): void;
@@ -34,6 +37,8 @@ export async function startMockProviders(
 
   const usgs = new MockUsgs();
   registerUsgsRoutes(app, usgs);
+  const fdsn = new MockFdsn(usgs);
+  registerFdsnRoutes(app, fdsn);
   const googleOAuth = new MockGoogleOAuth();
   googleOAuth.registerRoutes(app);
 
@@ -42,9 +47,11 @@ export async function startMockProviders(
     url,
     serverEnvironment: {
       USGS_URL: url,
+      FDSN_REQUEST_INTERVAL_MS: '0',
     },
     faults,
     usgs,
+    fdsn,
     googleOAuth,
     addSimulationListener: (listener) => simulationListeners.push(listener),
     stopProviders: () => app.close(),

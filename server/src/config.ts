@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { USGS_URL } from '../../src/services/http/officialLinks';
+import { FDSN_REQUEST_INTERVAL_MS } from '../../src/services/quakes/fetchFdsnPages';
 
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -9,6 +10,7 @@ const configSchema = z.object({
   /** Addresses whose X-Forwarded-For is trusted. A public client cannot forge its address. */
   TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
   USGS_URL: z.url().default(USGS_URL),
+  FDSN_REQUEST_INTERVAL_MS: z.coerce.number().min(0).default(FDSN_REQUEST_INTERVAL_MS),
 });
 
 export type ServerConfig = z.infer<typeof configSchema>;

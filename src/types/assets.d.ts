@@ -1,5 +1,10 @@
-// Metro resolves an image import to its numeric id in the asset registry.
+// Metro resolves an asset import to its numeric id in the asset registry.
 declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.db' {
   const assetId: number;
   export default assetId;
 }

@@ -16,6 +16,7 @@ export type RouteParameters = {
   Tabs: TabTarget | undefined;
   Filter: undefined;
   DataSource: undefined;
+  Export: undefined;
   QuakeList: undefined;
   Swarm: { swarmId: string };
   QuakeDetail: { quakeId: string };

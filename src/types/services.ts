@@ -1,4 +1,6 @@
 import type { Billing } from './billing';
+import type { ComputeSha256 } from './digest';
+import type { FileExchange } from './fileExchange';
 import type { Coordinates } from './geometry';
 import type { FileStore, KeyValueStore, RecordStore } from './storage';
 
@@ -28,6 +30,7 @@ export interface AppServices {
   keyValueStore: KeyValueStore;
   recordStore: RecordStore;
   fileStore: FileStore;
+  fileExchange: FileExchange;
   network: NetworkMonitor;
   billing: Billing;
   requestLocation(): Promise<LocationResult>;
@@ -36,6 +39,8 @@ export interface AppServices {
   /** IANA name of the device's time zone. */
   getTimeZone(): string;
   createUuid(): string;
+  computeSha256: ComputeSha256;
+  readBundledCatalog(): Promise<Uint8Array>;
   openWebPage(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
   openSubscriptionSettings(): Promise<void>;

@@ -1,9 +1,12 @@
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { Migrator, type Migration } from 'kysely';
 import type { ServerContext } from '../createServerContext';
+import { createCatalogTables } from './migrations/createCatalogTables';
 
 /** Applied in the order of their names. A released migration never changes. */
-const MIGRATIONS: Record<string, Migration> = {};
+const MIGRATIONS: Record<string, Migration> = {
+  '001-catalog': createCatalogTables,
+};
 
 /** Both migrators take a database lock, so several instances can start at once. */
 export async function migrateDatabase({ database, pool }: ServerContext): Promise<void> {

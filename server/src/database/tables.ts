@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
+import type { CatalogTables } from './catalogRepository';
 
 /** Each repository declares the row types of its own tables. */
-type Tables = object;
+type Tables = CatalogTables;
 
 export type Database = Kysely<Tables>;

@@ -1,3 +1,4 @@
 import type { JobDefinition } from './JobDefinition';
+import { updateCatalogJob } from './updateCatalogJob';
 
-export const JOBS: JobDefinition[] = [];
+export const JOBS: JobDefinition[] = [updateCatalogJob];

@@ -3,6 +3,7 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import type { RouteParameters } from '../../types/navigation';
 import { AboutScreen } from '../about/AboutScreen';
 import { DataSourceScreen } from '../dataSource/DataSourceScreen';
+import { ExportSheet } from '../export/ExportSheet';
 import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
 import { FilterSheet } from '../filter/FilterSheet';
 import { HomePointScreen } from '../homePoint/HomePointScreen';
@@ -35,6 +36,7 @@ type AnyStackRoute = { [Name in StackRouteName]: StackRoute<Name> }[StackRouteNa
 export const STACK_ROUTES: AnyStackRoute[] = [
   { name: 'Filter', path: 'filter', component: FilterSheet, isSheet: true },
   { name: 'DataSource', path: 'source', component: DataSourceScreen },
+  { name: 'Export', path: 'export', component: ExportSheet, isSheet: true },
   { name: 'QuakeList', path: 'quakes', component: QuakeListScreen },
   { name: 'Swarm', path: 'swarms/:swarmId', component: SwarmScreen },
   { name: 'QuakeDetail', path: 'quakes/:quakeId', component: QuakeDetailScreen },

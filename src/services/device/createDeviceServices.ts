@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -11,9 +11,11 @@ import type { AppConfig, AppServices } from '../../types/services';
 import { USGS_URL } from '../http/officialLinks';
 import { createRecordStore } from '../storage/createRecordStore';
 import { createDeviceBilling } from './createDeviceBilling';
+import { deviceFileExchange } from './deviceFileExchange';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
 import { openSubscriptionSettings } from './openSubscriptionSettings';
+import { readDeviceBundledCatalog } from './readDeviceBundledCatalog';
 import { requestDeviceLocation } from './requestDeviceLocation';
 
 const expoConfigSchema = z.object({
@@ -33,12 +35,15 @@ export function createDeviceServices(config: AppConfig = readBuildConfig()): App
     keyValueStore: AsyncStorage,
     recordStore: createRecordStore(AsyncStorage),
     fileStore: deviceFileStore,
+    fileExchange: deviceFileExchange,
     network: deviceNetworkMonitor,
     billing: createDeviceBilling(),
     requestLocation: requestDeviceLocation,
     getRegionCode: () => getLocales()[0].regionCode,
     getTimeZone: () => getCalendars()[0].timeZone ?? 'Pacific/Honolulu',
     createUuid: randomUUID,
+    computeSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+    readBundledCatalog: readDeviceBundledCatalog,
     async openWebPage(url) {
       await openBrowserAsync(url);
     },
