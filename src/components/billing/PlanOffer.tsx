@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Checkout } from '../../hooks/queries/useCheckout';
 import { useOfferedPlans } from '../../hooks/queries/useOfferedPlans';
+import { useIsUnlocked } from '../../hooks/useIsUnlocked';
 import { describePaymentTerms, formatPlanPrice } from '../../services/billing/describePlan';
 import { SPACING } from '../../styles/tokens';
 import { TEXT_PRESETS } from '../../styles/typography';
@@ -11,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { CheckoutNotice } from './CheckoutNotice';
+import { OfferIntroduction } from './OfferIntroduction';
 import { OfferLinks } from './OfferLinks';
 import { PlanOptions, PlanOptionsSkeleton } from './PlanOptions';
 import { STORE_NAME } from './storeName';
@@ -26,6 +28,7 @@ export function PlanOffer({ checkout, isCompact }: PlanOfferProps): ReactElement
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans.at(-1);
   const isPurchasing = checkout.runningAction === 'purchase';
+  const actionName = useIsUnlocked() ? 'Upgrade' : 'Unlock';
 
   return (
     <ScrollView
@@ -33,16 +36,7 @@ export function PlanOffer({ checkout, isCompact }: PlanOfferProps): ReactElement
       style={styles.scroll}
       contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      <View style={styles.introduction}>
-        <AppText preset={isCompact ? 'heading' : 'title'} role="heading">
-          See beneath the island
-        </AppText>
-        <AppText preset={isCompact ? 'caption' : 'body'} color="textSecondary">
-          {isCompact
-            ? 'Unlock the 3D views, cross-sections and historic data.'
-            : 'Unlock 3D Cloud, Spin View, Globe, cross-sections and historic data. The map and alerts are always free.'}
-        </AppText>
-      </View>
+      <OfferIntroduction isCompact={isCompact} />
       {isLoading && <PlanOptionsSkeleton isCompact={isCompact} />}
       {!isLoading && !selectedPlan && (
         <Notice
@@ -70,7 +64,7 @@ export function PlanOffer({ checkout, isCompact }: PlanOfferProps): ReactElement
               label={
                 isPurchasing
                   ? 'Waiting for the store'
-                  : `Unlock for ${formatPlanPrice(selectedPlan)}`
+                  : `${actionName} for ${formatPlanPrice(selectedPlan)}`
               }
               onPress={() => checkout.purchasePlan(selectedPlan.id)}
               isBusy={isPurchasing}
@@ -91,7 +85,6 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg + SPACING.xs },
   compactContent: { gap: SPACING.sm, paddingTop: SPACING.lg },
-  introduction: { gap: SPACING.xs },
   // Two lines for every plan, so that selecting another does not move the panel.
   terms: { minHeight: 2 * TEXT_PRESETS.footnote.lineHeight, marginTop: SPACING.sm },
 });

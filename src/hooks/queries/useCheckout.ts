@@ -34,6 +34,7 @@ export function useCheckout(onUnlock?: () => void): Checkout {
     // A check that started earlier would overwrite this update with an older list of purchases.
     await queryClient.cancelQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
     store.set(entitlementAtom, update);
+    void queryClient.invalidateQueries({ queryKey: VALIDATION_QUERY_KEY });
   }
 
   async function runPurchase(planId: PlanId): Promise<CheckoutOutcome> {
@@ -47,7 +48,6 @@ export function useCheckout(onUnlock?: () => void): Checkout {
   async function runRestore(): Promise<CheckoutOutcome> {
     const storeEntitlement = await billing.restore();
     await updateEntitlement((current) => mergeStoreEntitlement(current, storeEntitlement));
-    void queryClient.invalidateQueries({ queryKey: VALIDATION_QUERY_KEY });
     return store.get(isUnlockedAtom) ? 'restored' : 'nothingToRestore';
   }
 

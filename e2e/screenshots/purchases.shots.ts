@@ -1,0 +1,77 @@
+import { expect } from '../support/fixtures';
+import { configureBilling } from '../support/paidAccess';
+import { defineScreenshots, defineStateScreenshots } from './defineScreenshots';
+
+defineScreenshots('paywall purchase', async (page, captureScreen) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Free/ }).click();
+  await page.getByRole('button', { name: 'Unlock for $19.99' }).waitFor();
+  await captureScreen('paywall');
+
+  await page.getByRole('radio', { name: /^Monthly/ }).click();
+  await configureBilling(page, { purchaseStatus: 'refused' });
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+  await page.getByText('The purchase didn’t go through').waitFor();
+  await captureScreen('paywall-refused');
+
+  await configureBilling(page, { purchaseStatus: 'purchased' });
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+  await page.getByText('Mahalo!').waitFor();
+  await captureScreen('paywall-success');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('link', { name: 'Manage subscription' }).scrollIntoViewIfNeeded();
+  await captureScreen('settings-plan');
+});
+
+defineStateScreenshots('paywall states', async (page, captureScreen) => {
+  const planRow = page.getByRole('button', { name: /^Free/ });
+  const unlockButton = page.getByRole('button', { name: /^Unlock for/ });
+  await page.goto('/settings');
+  await planRow.waitFor();
+  await configureBilling(page, { connection: 'unreachable' });
+  await planRow.click();
+  await page.getByText('The store is unavailable').waitFor();
+  await captureScreen('paywall-unavailable');
+
+  await configureBilling(page, { connection: 'unresponsive' });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByLabel('Loading prices').waitFor();
+  await captureScreen('paywall-loading');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await page.getByText('Nothing to restore').waitFor();
+  await captureScreen('paywall-nothing-to-restore');
+
+  for (const [name, settings, expectedText] of [
+    ['pending', { purchaseStatus: 'pending' }, 'Waiting for approval'],
+    ['error', { connection: 'unreachable' }, 'Couldn’t reach the store'],
+    ['purchasing', { connection: 'unresponsive' }, 'Waiting for the store'],
+  ] as const) {
+    await configureBilling(page, settings);
+    await unlockButton.click();
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await captureScreen(`paywall-${name}`);
+  }
+
+  for (const name of ['Terms', 'Privacy']) {
+    await page.getByRole('link', { name }).click();
+    await captureScreen(name.toLowerCase());
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});
+
+defineStateScreenshots('paywall upgrade', async (page, captureScreen) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Free/ }).click();
+  await page.getByRole('radio', { name: /^Monthly/ }).click();
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: /^Monthly/ }).click();
+  await captureScreen('paywall-upgrade');
+
+  await page.getByRole('button', { name: /^Upgrade for/ }).click();
+  await page.getByText('Your monthly plan still renews').waitFor();
+  await captureScreen('paywall-upgraded');
+});
