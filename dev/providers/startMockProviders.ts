@@ -4,6 +4,8 @@ import type { Environment } from '../../server/src/config';
 import { MockGoogleOAuth } from './google/MockGoogleOAuth';
 import { registerFaultInjection, type ProviderFault } from './registerFaultInjection';
 import { MockFdsn } from './usgs/MockFdsn';
+import { MockAppStore } from './stores/MockAppStore';
+import { MockGooglePlay } from './stores/MockGooglePlay';
 import { MockUsgs } from './usgs/MockUsgs';
 import { registerFdsnRoutes } from './usgs/registerFdsnRoutes';
 import { registerUsgsRoutes } from './usgs/registerUsgsRoutes';
@@ -17,6 +19,8 @@ export interface MockProviders {
   usgs: MockUsgs;
   fdsn: MockFdsn;
   googleOAuth: MockGoogleOAuth;
+  appStore: MockAppStore;
+  googlePlay: MockGooglePlay;
   /** Calls `listener` after each `POST /simulate/…`. */
   addSimulationListener(listener: () => Promise<void>): void;
   stopProviders(): Promise<void>;
@@ -41,6 +45,10 @@ export async function startMockProviders(
   registerFdsnRoutes(app, fdsn);
   const googleOAuth = new MockGoogleOAuth();
   googleOAuth.registerRoutes(app);
+  const appStore = new MockAppStore();
+  appStore.registerRoutes(app);
+  const googlePlay = new MockGooglePlay(googleOAuth);
+  googlePlay.registerRoutes(app);
 
   const url = `http://127.0.0.1:${new URL(await app.listen(address)).port}`;
   return {
@@ -48,11 +56,15 @@ export async function startMockProviders(
     serverEnvironment: {
       USGS_URL: url,
       FDSN_REQUEST_INTERVAL_MS: '0',
+      ...appStore.createServerEnvironment(url),
+      ...googlePlay.createServerEnvironment(url),
     },
     faults,
     usgs,
     fdsn,
     googleOAuth,
+    appStore,
+    googlePlay,
     addSimulationListener: (listener) => simulationListeners.push(listener),
     stopProviders: () => app.close(),
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { USGS_URL } from '../../src/services/http/officialLinks';
 import { FDSN_REQUEST_INTERVAL_MS } from '../../src/services/quakes/fetchFdsnPages';
+import { PURCHASE_SETTINGS } from './purchases/purchaseSettings';
 
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -11,6 +12,7 @@ const configSchema = z.object({
   TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
   USGS_URL: z.url().default(USGS_URL),
   FDSN_REQUEST_INTERVAL_MS: z.coerce.number().min(0).default(FDSN_REQUEST_INTERVAL_MS),
+  ...PURCHASE_SETTINGS,
 });
 
 export type ServerConfig = z.infer<typeof configSchema>;
