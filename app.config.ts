@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.olai';
 const PRODUCTION_SETTINGS = ['OLAI_SERVER_URL'];
-const ANDROID_PRODUCTION_SETTINGS = ['GOOGLE_MAPS_API_KEY'];
+const ANDROID_PRODUCTION_SETTINGS = ['GOOGLE_MAPS_API_KEY', 'GOOGLE_SERVICES_JSON'];
 
 function assertProductionSettings(environment: NodeJS.ProcessEnv): void {
   const requiredNames =
@@ -31,10 +31,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       backgroundColor: '#0B0F14',
@@ -65,6 +67,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: '#F98A3C' }],
+    'expo-background-task',
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
   extra: {

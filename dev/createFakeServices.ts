@@ -6,6 +6,7 @@ import { FakeFileExchange } from './FakeFileExchange';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePushGateway } from './FakePushGateway';
 import { nodeCatalogServices } from './nodeCatalogServices';
 
 const VOLCANO_VILLAGE = { lat: 19.443, lon: -155.234 };
@@ -15,6 +16,7 @@ export interface FakeServices extends AppServices {
   fileExchange: FakeFileExchange;
   network: FakeNetwork;
   billing: FakeBilling;
+  pushGateway: FakePushGateway;
 }
 
 /** A phone in Volcano Village that is set to metric units and HST. */
@@ -31,6 +33,7 @@ export function createFakeServices(
     fileExchange: new FakeFileExchange(),
     network,
     billing: new FakeBilling(keyValueStore),
+    pushGateway: new FakePushGateway(network),
     requestLocation: async () => ({ status: 'granted', coordinates: VOLCANO_VILLAGE }),
     getRegionCode: () => null,
     getTimeZone: () => 'Pacific/Honolulu',

@@ -6,6 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/ui/ToastHost';
+import { useAlertMonitoring } from './hooks/alerts/useAlertMonitoring';
 import { createAppStore } from './hooks/atoms/createAppStore';
 import { DependencyContext, useServices, type AppDependencies } from './hooks/DependencyContext';
 import { createPersistOptions, createQueryClient } from './hooks/queries/queryClient';
@@ -21,6 +22,7 @@ import { RootNavigator } from './screens/navigation/RootNavigator';
 /** Runs the work that belongs to no screen. It is a leaf, so that its updates render nothing. */
 function AppEffects(): null {
   useFeedPolling();
+  useAlertMonitoring();
   useEntitlementSync();
   useHistoricAccess();
   return null;

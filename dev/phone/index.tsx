@@ -5,8 +5,12 @@ import { version as appVersion } from '../../package.json';
 import { App } from '../../src/App';
 import { deviceComponents } from '../../src/components/device/deviceComponents';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
+import { defineAlertTask } from '../../src/services/device/defineAlertTask';
 import { getDevUrls } from '../devUrls';
 import { FakeBilling } from '../FakeBilling';
+import { FakePushGateway } from '../FakePushGateway';
+import { NotificationBanners } from '../NotificationBanners';
+import { pollMockPushes } from '../pollMockPushes';
 import { SimulatedDataFrame } from '../SimulatedDataFrame';
 
 const bundlerUrl = new URL(`http://${Constants.expoConfig?.hostUri}`);
@@ -15,10 +19,16 @@ const { serverUrl, providersUrl } = getDevUrls(bundlerUrl.hostname, Number(bundl
 const services = {
   ...createDeviceServices({ usgsUrl: providersUrl, serverUrl, appVersion }),
   billing: new FakeBilling(AsyncStorage),
+  pushGateway: new FakePushGateway(),
 };
+
+defineAlertTask(services);
+pollMockPushes(services.pushGateway, providersUrl);
 
 registerRootComponent(() => (
   <SimulatedDataFrame>
-    <App services={services} components={deviceComponents} />
+    <NotificationBanners pushGateway={services.pushGateway}>
+      <App services={services} components={deviceComponents} />
+    </NotificationBanners>
   </SimulatedDataFrame>
 ));

@@ -4,6 +4,7 @@ export type TabParameters = {
   Home: undefined;
   Map: undefined;
   Explore: undefined;
+  Alerts: undefined;
 };
 
 /** Selects a tab from outside the tab navigator. */
@@ -25,6 +26,7 @@ export type RouteParameters = {
   TimelineFilter: undefined;
   Faq: undefined;
   FaqPage: { kind: string; id: string };
+  AlertEditor: { ruleId?: string } | undefined;
   FeltShaking: undefined;
   Settings: undefined;
   HomePoint: undefined;

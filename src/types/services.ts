@@ -2,6 +2,7 @@ import type { Billing } from './billing';
 import type { ComputeSha256 } from './digest';
 import type { FileExchange } from './fileExchange';
 import type { Coordinates } from './geometry';
+import type { PushGateway } from './push';
 import type { FileStore, KeyValueStore, RecordStore } from './storage';
 
 export type Fetch = (url: string, init?: RequestInit) => Promise<Response>;
@@ -33,6 +34,7 @@ export interface AppServices {
   fileExchange: FileExchange;
   network: NetworkMonitor;
   billing: Billing;
+  pushGateway: PushGateway;
   requestLocation(): Promise<LocationResult>;
   /** ISO 3166 code of the device's region setting. */
   getRegionCode(): string | null;

@@ -21,6 +21,7 @@ export interface ListRowProps {
   onPress?: () => void;
   role?: Role;
   'aria-checked'?: boolean;
+  'aria-expanded'?: boolean;
   isDisabled?: boolean;
 }
 

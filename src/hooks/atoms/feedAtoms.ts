@@ -31,6 +31,9 @@ export const feedStoresAtom = atom(
   },
 );
 
+/** Changes only with the `all` family, which the monitoring feed belongs to. */
+export const allFeedStoreAtom = atom((get) => get(storesAtom).all);
+
 /** Whether the last request for a feed of the live source failed. */
 export const hasFeedFailedAtom = atom(false);
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotificationNavigation } from '../../hooks/alerts/useNotificationNavigation';
 import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
 import type { TabParameters } from '../../types/navigation';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -10,6 +11,7 @@ import { TABS } from './tabs';
 const Tab = createBottomTabNavigator<TabParameters>();
 
 export function TabNavigator(): ReactElement {
+  useNotificationNavigation();
   const isRail = useIsLargeScreen();
   const insets = useSafeAreaInsets();
   // The tab bar already clears the edge that it is on.

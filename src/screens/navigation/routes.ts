@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import type { RouteParameters } from '../../types/navigation';
 import { AboutScreen } from '../about/AboutScreen';
+import { AlertEditorScreen } from '../alertEditor/AlertEditorScreen';
 import { DataSourceScreen } from '../dataSource/DataSourceScreen';
 import { ExportSheet } from '../export/ExportSheet';
 import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
@@ -50,6 +51,12 @@ export const STACK_ROUTES: AnyStackRoute[] = [
   },
   { name: 'Faq', path: 'faq', component: FaqScreen },
   { name: 'FaqPage', path: 'faq/:kind/:id', component: FaqPageScreen },
+  {
+    name: 'AlertEditor',
+    path: 'alerts/editor',
+    component: AlertEditorScreen,
+    hasDragGesture: true,
+  },
   { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
   { name: 'Settings', path: 'settings', component: SettingsScreen },
   { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },

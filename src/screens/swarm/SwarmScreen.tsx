@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import Activity from 'lucide-react-native/icons/activity';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,20 +10,25 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Skeleton } from '../../components/ui/Skeleton';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { feedStoresAtom, swarmsAtom } from '../../hooks/atoms/feedAtoms';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
+import { getFeedTime } from '../../services/alerts/triggers/alertSources';
 import { createCatalog } from '../../services/catalog/createCatalog';
 import { createSelection } from '../../services/catalog/createSelection';
 import { computeBoundingBox } from '../../services/geometry/boundingBox';
 import { describeSwarm } from '../../services/quakes/describeSwarm';
 import { LIVE_SOURCE_ID } from '../../services/quakes/parseFeed';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/tokens';
+import { POLL_INTERVALS_MS } from '../../services/quakes/pollingPlan';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../styles/tokens';
 import type { Swarm } from '../../types/quake';
 
 const MAP_MARGIN_DEGREES = 0.16;
 const MAP_HEIGHT_RATIO = 0.2;
+const LOADING_HEIGHT = 220;
 
 function SwarmQuakes({ swarm }: { swarm: Swarm }): ReactElement {
   const { height } = useWindowDimensions();
@@ -62,8 +68,24 @@ function SwarmQuakes({ swarm }: { swarm: Swarm }): ReactElement {
 }
 
 export function SwarmScreen({ route, navigation }: ScreenProps<'Swarm'>): ReactElement {
-  const swarm = useVisibleAtomValue(swarmsAtom).find(({ id }) => id === route.params.swarmId);
+  const { swarmId } = route.params;
+  const isFetching = useIsFetching({ queryKey: ['feed'] }) > 0;
+  // An alert names one of the swarm's quakes, because the server's swarm id can differ.
+  const swarm = useVisibleAtomValue(swarmsAtom).find(
+    ({ id, quakeIds }) => id === swarmId || quakeIds.includes(swarmId),
+  );
+  const feedAgeMs = useNow() - getFeedTime(useVisibleAtomValue(feedStoresAtom).all);
   if (swarm) return <SwarmQuakes swarm={swarm} />;
+  // After a cold start from a notification, the cached feed predates the swarm.
+  if (isFetching && feedAgeMs > 2 * POLL_INTERVALS_MS.day) {
+    return (
+      <Screen header={<ScreenHeader title="Swarm" />}>
+        <View style={styles.overview}>
+          <Skeleton height={LOADING_HEIGHT} radius={RADII.card} />
+        </View>
+      </Screen>
+    );
+  }
   return (
     <Screen header={<ScreenHeader title="Swarm" />}>
       <StateMessage

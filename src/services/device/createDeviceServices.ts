@@ -11,6 +11,7 @@ import type { AppConfig, AppServices } from '../../types/services';
 import { USGS_URL } from '../http/officialLinks';
 import { createRecordStore } from '../storage/createRecordStore';
 import { createDeviceBilling } from './createDeviceBilling';
+import { createDevicePushGateway } from './createDevicePushGateway';
 import { deviceFileExchange } from './deviceFileExchange';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
@@ -38,6 +39,7 @@ export function createDeviceServices(config: AppConfig = readBuildConfig()): App
     fileExchange: deviceFileExchange,
     network: deviceNetworkMonitor,
     billing: createDeviceBilling(),
+    pushGateway: createDevicePushGateway(),
     requestLocation: requestDeviceLocation,
     getRegionCode: () => getLocales()[0].regionCode,
     getTimeZone: () => getCalendars()[0].timeZone ?? 'Pacific/Honolulu',

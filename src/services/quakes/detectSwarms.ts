@@ -4,7 +4,7 @@ import type { Quake, Swarm } from '../../types/quake';
 import { computeDistanceKm, KM_PER_DEGREE } from '../geometry/greatCircle';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 
-const MIN_QUAKE_COUNT = 10;
+export const MIN_SWARM_QUAKE_COUNT = 10;
 const MAX_CENTROID_DISTANCE_KM = 5;
 const LINK_DISTANCE_KM = 5;
 const DETECTION_WINDOW_MS = DAY_MS;
@@ -67,7 +67,7 @@ function createSwarm(id: string, centroid: Coordinates, members: Quake[]): Swarm
 
 /**
  * Returns the active swarms, largest first. A group that shares a quake with one of
- * `previousSwarms` continues it: it keeps that id, and stays active below `MIN_QUAKE_COUNT` until
+ * `previousSwarms` continues it: it keeps that id, and stays active below `MIN_SWARM_QUAKE_COUNT` until
  * `INACTIVITY_TIMEOUT_MS` passes without a new quake.
  */
 export function detectSwarms(quakes: Quake[], now: number, previousSwarms: Swarm[] = []): Swarm[] {
@@ -85,7 +85,7 @@ export function detectSwarms(quakes: Quake[], now: number, previousSwarms: Swarm
     );
     const centroid = computeCentroid(group);
     const members = selectNearCentroid(group, centroid);
-    if (members.length < (previousSwarm ? 1 : MIN_QUAKE_COUNT)) continue;
+    if (members.length < (previousSwarm ? 1 : MIN_SWARM_QUAKE_COUNT)) continue;
 
     const newestQuake = members[members.length - 1];
     if (now - newestQuake.time >= INACTIVITY_TIMEOUT_MS) continue;
