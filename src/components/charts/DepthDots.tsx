@@ -2,6 +2,7 @@ import { groups } from 'd3-array';
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
+import { traceEllipse } from '../../services/charts/traceEllipse';
 import { clampNumber } from '../../services/geometry/clampNumber';
 import { decodeMagnitude, getMagnitudeClass } from '../../services/quakes/magnitude';
 import { getDepthColor, MAX_SCALE_DEPTH_KM } from '../../styles/depthScale';
@@ -18,19 +19,23 @@ interface DepthDotsProps {
   catalog: QuakeCatalog;
   /** Quakes of known depth. */
   dots: PlotDot[];
+  /** Multiplies every radius. */
+  scale?: number;
 }
 
 /** Quakes colored by depth and sized by magnitude, as one path per color. */
-export const DepthDots = memo(function DepthDots({ catalog, dots }: DepthDotsProps): ReactElement {
+export const DepthDots = memo(function DepthDots({
+  catalog,
+  dots,
+  scale = 1,
+}: DepthDotsProps): ReactElement {
   const { name: themeName, colors } = useTheme();
   // Dots shrink as they become more numerous.
   const radiusRatio = clampNumber(0.62 - 0.13 * Math.log10(dots.length + 1), 0.16, 0.42);
 
-  function traceDot({ x, y, quakeIndex }: PlotDot): string {
-    const magnitudeClass = getMagnitudeClass(decodeMagnitude(catalog.magnitudes[quakeIndex]));
-    const radius = Math.round(MAGNITUDE_STYLES[magnitudeClass].diameter * radiusRatio * 10) / 10;
-    const arc = `a${radius} ${radius} 0 1 0`;
-    return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+  function traceDot(dot: PlotDot): string {
+    const magnitudeClass = getMagnitudeClass(decodeMagnitude(catalog.magnitudes[dot.quakeIndex]));
+    return traceEllipse(dot, MAGNITUDE_STYLES[magnitudeClass].diameter * radiusRatio * scale);
   }
 
   return (

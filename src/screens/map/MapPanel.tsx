@@ -6,16 +6,19 @@ import { QuakeRow, QuakeRowSkeleton } from '../../components/quakes/QuakeRow';
 import { AppText } from '../../components/ui/AppText';
 import { BottomPanel } from '../../components/ui/BottomPanel';
 import { Notice } from '../../components/ui/Notice';
+import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
+import { useIsInPane } from '../../hooks/useIsInPane';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSelectionMessage } from '../../hooks/useSelectionMessage';
+import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { getQuake } from '../../services/catalog/getQuake';
 import { MAX_MARKER_COUNT } from '../../services/catalog/selectMarkers';
 import { selectTopByMagnitude } from '../../services/catalog/selectTopByMagnitude';
 import { formatCount, formatInteger } from '../../services/formatting/formatNumber';
 import { SPACING } from '../../styles/tokens';
 
-/** Below this window height, divided by the text scale, the row would leave too little map. */
-const MIN_HEIGHT_FOR_ROW = 600;
+/** Below this view height, divided by the text scale, the row would leave too little map. */
+const MIN_HEIGHT_FOR_ROW = 540;
 
 function describeMarkers(quakeCount: number): string {
   if (quakeCount <= MAX_MARKER_COUNT) return `Showing ${formatCount(quakeCount, 'earthquake')}`;
@@ -29,11 +32,15 @@ function StrongestQuakeRow(): ReactElement {
   return <QuakeRow quake={getQuake(selection.catalog, quakeIndex)} detail="the strongest" />;
 }
 
-export function MapPanel(): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+/** `viewHeight` is the height that the map and this panel share. */
+export function MapPanel({ viewHeight }: { viewHeight: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { selection, state } = useQuakeSelection();
   const selectionMessage = useSelectionMessage();
+  const isInPane = useIsInPane();
+  const selectedQuake = useVisibleAtomValue(selectedQuakeAtom);
+  const showsSelectedQuake = isInPane && selectedQuake?.sourceId === selection.catalog.sourceId;
   const sidePadding = {
     paddingLeft: insets.left + SPACING.lg,
     paddingRight: insets.right + SPACING.lg,
@@ -54,9 +61,9 @@ export function MapPanel(): ReactElement {
           : describeMarkers(selection.quakeIndexes.length)}
       </AppText>
       <MagnitudeLegend />
-      {height / fontScale >= MIN_HEIGHT_FOR_ROW && (
+      {(showsSelectedQuake || viewHeight / fontScale >= MIN_HEIGHT_FOR_ROW) && (
         <View style={{ marginBottom: -SPACING.sm }}>
-          <StrongestQuakeRow />
+          {showsSelectedQuake ? <QuakeRow quake={selectedQuake} /> : <StrongestQuakeRow />}
         </View>
       )}
     </BottomPanel>

@@ -17,14 +17,21 @@ import { REGION_VIEWPORTS } from '../../services/geometry/regionViewports';
 import { RADII, SPACING } from '../../styles/tokens';
 import { MapPanel } from './MapPanel';
 
+interface QuakeMapViewProps {
+  filterControls?: ReactNode;
+  /** The height of a pane's header, which covers the top of the map. */
+  topInset?: number;
+}
+
 /** The map of the selection with its search field, controls and summary panel. */
-export function QuakeMapView({ filterControls }: { filterControls?: ReactNode }): ReactElement {
+export function QuakeMapView({ filterControls, topInset = 0 }: QuakeMapViewProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { homePoint } = useSettings();
   const { selection } = useQuakeSelection();
   const { region } = useVisibleAtomValue(filterAtom);
   const selectedQuake = useVisibleAtomValue(selectedQuakeAtom);
   const openQuake = useOpenQuake();
+  const [size, handleLayout] = useLayoutSize();
   const [controlsSize, handleControlsLayout] = useLayoutSize();
   const [isSatellite, setIsSatellite] = useState(false);
   const [recenterCount, setRecenterCount] = useState(0);
@@ -34,7 +41,7 @@ export function QuakeMapView({ filterControls }: { filterControls?: ReactNode })
   };
 
   return (
-    <View style={styles.fill}>
+    <View onLayout={handleLayout} style={styles.fill}>
       <View style={styles.mapArea}>
         <QuakeMap
           selection={selection}
@@ -49,7 +56,7 @@ export function QuakeMapView({ filterControls }: { filterControls?: ReactNode })
         />
         <View
           onLayout={handleControlsLayout}
-          style={[styles.controls, sideMargins, { paddingTop: insets.top + SPACING.sm }]}
+          style={[styles.controls, sideMargins, { paddingTop: insets.top + topInset + SPACING.sm }]}
         >
           <View style={styles.searchRow}>
             <View style={styles.fill}>
@@ -72,7 +79,7 @@ export function QuakeMapView({ filterControls }: { filterControls?: ReactNode })
           />
         </View>
       </View>
-      <MapPanel />
+      <MapPanel viewHeight={size?.height ?? Infinity} />
     </View>
   );
 }

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PaidView } from '../../components/billing/PaidView';
+import { Card } from '../../components/ui/Card';
+import { useIsInPane } from '../../hooks/useIsInPane';
+import { useIsPreview } from '../../hooks/useIsPreview';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { SPACING } from '../../styles/tokens';
+import type { Size } from '../../types/geometry';
+import { LineMap } from './LineMap';
+import { LinePicker } from './LinePicker';
+import { SectionCard } from './SectionCard';
+import { SwathSliders } from './SwathSliders';
+
+const MIN_TWO_COLUMN_WIDTH = 640;
+
+/** Heights in one column. Drawing trades plot for map, so that the whole island is large enough. */
+const MIN_HEIGHTS = {
+  viewing: { plot: 230, map: 190 },
+  drawing: { plot: 130, map: 290 },
+};
+/** The text above and below the plot, at the default text size. */
+const PLOT_TEXT_HEIGHT = 96;
+
+function SectionLayout({ size }: { size: Size }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const isInPane = useIsInPane();
+  const [isDrawing, setIsDrawing] = useState(false);
+  const hasTwoColumns = size.width >= MIN_TWO_COLUMN_WIDTH && size.width > size.height;
+  const minHeights = MIN_HEIGHTS[isDrawing && !hasTwoColumns ? 'drawing' : 'viewing'];
+  const minPlotCardHeight = minHeights.plot + PLOT_TEXT_HEIGHT * fontScale;
+  const paddingBottom = isInPane ? SPACING.xs : Math.max(insets.bottom, SPACING.md);
+
+  const controls = (
+    <>
+      <LineMap
+        isDrawing={isDrawing}
+        onDrawingChange={setIsDrawing}
+        style={[styles.growing, isInPane && styles.paneMap, { minHeight: minHeights.map }]}
+      />
+      <SwathSliders />
+    </>
+  );
+
+  if (hasTwoColumns) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <LinePicker />
+        <View style={[styles.columns, !isInPane && [styles.margins, styles.columnGap]]}>
+          <SectionCard style={styles.plotColumn} />
+          <Card isPadded={false} style={styles.controlColumn}>
+            {controls}
+          </Card>
+        </View>
+      </ScrollView>
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <SectionCard
+        style={[styles.plotRow, !isInPane && styles.margins, { flexBasis: minPlotCardHeight }]}
+      />
+      <LinePicker />
+      <Card isPadded={false} style={[styles.growing, !isInPane && styles.margins]}>
+        {controls}
+      </Card>
+    </ScrollView>
+  );
+}
+
+function SectionContent(): ReactElement {
+  const isPreview = useIsPreview();
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View onLayout={handleLayout} style={styles.fill}>
+      {isPreview && <SectionCard style={styles.preview} />}
+      {!isPreview && size && <SectionLayout size={size} />}
+    </View>
+  );
+}
+
+/** Cross-Section without a header, for its screen and for a pane. */
+export function CrossSectionView(): ReactElement {
+  return (
+    <PaidView>
+      <SectionContent />
+    </PaidView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  growing: { flexGrow: 1 },
+  preview: { flex: 1, backgroundColor: 'transparent' },
+  content: { flexGrow: 1, gap: SPACING.sm },
+  margins: { marginHorizontal: SPACING.lg },
+  plotRow: { flexGrow: 4 },
+  columns: { flexGrow: 1, flexDirection: 'row' },
+  columnGap: { gap: SPACING.md },
+  plotColumn: { flex: 2 },
+  controlColumn: { flex: 1, minWidth: 260 },
+  paneMap: { marginHorizontal: SPACING.md, borderRadius: SPACING.md },
+});

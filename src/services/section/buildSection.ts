@@ -1,0 +1,44 @@
+import type { QuakeCatalog, QuakeSelection } from '../../types/catalog';
+import type { Size } from '../../types/geometry';
+import type { CrossSectionLine, DensityLayer, SectionLabel } from '../../types/section';
+import type { SlicedTask } from '../../types/slicedTask';
+import { createLabelRequests } from './createLabelRequests';
+import { createSectionLayout, type SectionLayout } from './createSectionLayout';
+import { intersectStructures } from './intersectStructures';
+import { positionLabels } from './positionLabels';
+import { projectQuakes, type ProjectedQuakes } from './projectQuakes';
+import { traceGeology, type GeologyPaths } from './traceGeology';
+import { traceEpicenters, traceHypocenters } from './traceQuakes';
+
+/** Everything that one plot draws, so that it stays consistent while the next one is built. */
+export interface Section {
+  /** The catalog that the dots index. */
+  catalog: QuakeCatalog;
+  layout: SectionLayout;
+  quakes: ProjectedQuakes;
+  geology: GeologyPaths;
+  hypocenterLayers: DensityLayer[];
+  epicenterLayers: DensityLayer[];
+  labels: SectionLabel[];
+}
+
+export function* buildSection(
+  selection: QuakeSelection,
+  line: CrossSectionLine,
+  plotSize: Size,
+): SlicedTask<Section> {
+  const { catalog } = selection;
+  const layout = createSectionLayout(line, plotSize);
+  const structures = intersectStructures(layout.projection, line.widthKm);
+  const quakes = yield* projectQuakes(selection, layout);
+  const hypocenterLayers = yield* traceHypocenters(quakes.hypocenters, catalog.magnitudes);
+  return {
+    catalog,
+    layout,
+    quakes,
+    geology: traceGeology(layout, structures),
+    hypocenterLayers,
+    epicenterLayers: traceEpicenters(quakes.epicenterCounts, layout),
+    labels: positionLabels(createLabelRequests(layout, structures), plotSize, quakes.hypocenters),
+  };
+}

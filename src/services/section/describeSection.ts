@@ -1,0 +1,62 @@
+import { greatest } from 'd3-array';
+import type { Quake } from '../../types/quake';
+import type { EndpointName, LineEndpoints } from '../../types/section';
+import type { Units } from '../../types/settings';
+import { getQuake } from '../catalog/getQuake';
+import { formatBearing, formatDepth, formatDistance } from '../formatting/formatDistance';
+import { formatCount, formatDecimal, formatInteger } from '../formatting/formatNumber';
+import { describeMagnitude } from '../formatting/formatQuake';
+import { computeBearingDegrees } from '../geometry/greatCircle';
+import type { Section } from './buildSection';
+import { getEndpoint } from './sectionLine';
+
+/** Below this ratio of quakes to dots, binning hides no more than overlapping dots would. */
+const MIN_NOTED_QUAKES_PER_DOT = 1.5;
+
+/** Returns the compass direction of an endpoint from the other one. Example: `southwest`. */
+export function describeEndpointDirection(line: LineEndpoints, endpointName: EndpointName): string {
+  const origin = getEndpoint(line, endpointName === 'start' ? 'end' : 'start');
+  return formatBearing(computeBearingDegrees(origin, getEndpoint(line, endpointName)));
+}
+
+export function getStrongestQuake({ catalog, quakes }: Section): Quake | null {
+  const dot = greatest(quakes.hypocenters.listDots(), (dot) => catalog.magnitudes[dot.quakeIndex]);
+  return dot ? getQuake(catalog, dot.quakeIndex) : null;
+}
+
+/** States the vertical exaggeration, and what the plot approximates or omits. */
+export function describeCaveats({ layout, quakes }: Section): string {
+  const { swathCount, unknownDepthCount, outOfRangeCount, hypocenters } = quakes;
+  const exaggeration = layout.verticalDpPerKm / layout.horizontalDpPerKm;
+  const plottedCount = swathCount - unknownDepthCount - outOfRangeCount;
+  const isGrouped = plottedCount > hypocenters.listDots().length * MIN_NOTED_QUAKES_PER_DOT;
+  const omissions = [
+    unknownDepthCount > 0 && `${formatInteger(unknownDepthCount)} of unknown depth`,
+    outOfRangeCount > 0 && `${formatInteger(outOfRangeCount)} beyond the depth range`,
+  ].filter(Boolean);
+  return [
+    `Vertical exaggeration ${formatDecimal(exaggeration, exaggeration < 0.1 ? 2 : 1)}×.`,
+    'Outlines are approximate.',
+    isGrouped ? 'Dense quakes are grouped.' : 'Larger dots are stronger quakes.',
+    omissions.length > 0 && `Not shown: ${omissions.join(', ')}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns the text alternative of the plot. */
+export function describeSection(section: Section, units: Units): string {
+  const { line, projection } = section.layout;
+  const strongestQuake = getStrongestQuake(section);
+  const featureNames = section.labels.map((label) => label.text.replace('\n', ' '));
+  return [
+    `Cross-section of ${line.name}, ${formatDistance(projection.lengthKm, units)} long,`,
+    `from ${describeEndpointDirection(line, 'start')} to ${describeEndpointDirection(line, 'end')},`,
+    `with ${formatCount(section.quakes.swathCount, 'quake')}.`,
+    strongestQuake &&
+      `Strongest: ${describeMagnitude(strongestQuake.mag)}, ${formatDepth(strongestQuake.depthKm, units)}.`,
+    featureNames.length > 0 && `Features: ${featureNames.join(', ')}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,64 @@
+import { least } from 'd3-array';
+import type { Point, Size } from '../../types/geometry';
+import type { LabelRequest, SectionLabel } from '../../types/section';
+import type { DotGrid } from '../charts/createDotGrid';
+
+export const LABEL_LINE_HEIGHT = 13;
+/** The space above the plot that labels of surface features may use, in dp. */
+export const SKY_HEIGHT = 38;
+
+/** An upper bound on the mean glyph width of the label font, in dp. */
+const CHARACTER_WIDTH = 6;
+const HORIZONTAL_PADDING = 5;
+
+/** A line feed in `text` starts a new line. */
+export function estimateLabelSize(text: string): Size {
+  const lines = text.split('\n');
+  const characterCount = Math.max(...lines.map((line) => line.length));
+  return {
+    width: characterCount * CHARACTER_WIDTH + 2 * HORIZONTAL_PADDING,
+    height: lines.length * LABEL_LINE_HEIGHT,
+  };
+}
+
+function overlapsLabel(center: Point, size: Size, label: SectionLabel): boolean {
+  const labelSize = estimateLabelSize(label.text);
+  return (
+    Math.abs(center.x - label.x) < (size.width + labelSize.width) / 2 &&
+    Math.abs(center.y - label.y) < (size.height + labelSize.height) / 2
+  );
+}
+
+function isInsidePlot({ x, y }: Point, { width, height }: Size, plotSize: Size): boolean {
+  return (
+    x >= width / 2 &&
+    x <= plotSize.width - width / 2 &&
+    y >= height / 2 - SKY_HEIGHT &&
+    y <= plotSize.height - height / 2
+  );
+}
+
+/**
+ * Gives each request, in order, the free candidate that covers the fewest quakes. A request with no
+ * free candidate is omitted, so labels never overlap.
+ */
+export function positionLabels(
+  requests: LabelRequest[],
+  plotSize: Size,
+  hypocenters: DotGrid,
+): SectionLabel[] {
+  const labels: SectionLabel[] = [];
+  for (const { candidates, ...request } of requests) {
+    const size = estimateLabelSize(request.text);
+    const freeCandidates = candidates.filter(
+      (center) =>
+        isInsidePlot(center, size, plotSize) &&
+        !labels.some((label) => overlapsLabel(center, size, label)),
+    );
+    const bestCenter = least(freeCandidates, ({ x, y }) =>
+      hypocenters.countQuakes({ x: x - size.width / 2, y: y - size.height / 2 }, size),
+    );
+    if (bestCenter) labels.push({ ...request, ...bestCenter });
+  }
+  return labels;
+}

@@ -1,0 +1,77 @@
+import { max, range } from 'd3-array';
+import { scaleLog } from 'd3-scale';
+import type { DensityLayer } from '../../types/section';
+import type { SlicedTask } from '../../types/slicedTask';
+import type { DotGrid } from '../charts/createDotGrid';
+import { traceEllipse } from '../charts/traceEllipse';
+import { clampNumber } from '../geometry/clampNumber';
+import { decodeMagnitude } from '../quakes/magnitude';
+import { processInSlices } from '../scheduling/slicedTasks';
+import type { SectionLayout } from './createSectionLayout';
+
+const LAYER_COUNT = 6;
+const SLICE_DOT_COUNT = 1000;
+
+/** A dot's radius is its base radius at this magnitude, and grows by the ratio per unit. */
+const BASE_MAGNITUDE = 2;
+const RADIUS_RATIO_PER_MAGNITUDE = 1.36;
+const MIN_SIZED_MAGNITUDE = 1;
+const MAX_SIZED_MAGNITUDE = 8;
+
+export const TICK_HEIGHT = 7;
+
+// By dot count: as dots become more numerous they shrink, and isolated ones fade.
+const getBaseRadiusInCells = scaleLog([10, 1000, 6000], [1.7, 0.72, 0.5]).clamp(true);
+const getMinDotOpacity = scaleLog([100, 1000, 6000], [0.9, 0.7, 0.3]).clamp(true);
+const getMinTickOpacity = scaleLog([1, 100], [0.8, 0.14]).clamp(true);
+
+function createLayers(minOpacity: number): DensityLayer[] {
+  return range(LAYER_COUNT).map((layerIndex) => ({
+    path: '',
+    opacity: minOpacity + ((1 - minOpacity) * layerIndex) / (LAYER_COUNT - 1),
+  }));
+}
+
+/** The scale is logarithmic: a count of 1 is in the first layer, and `maxCount` near the last. */
+function getLayerIndex(count: number, maxCount: number): number {
+  return Math.floor((Math.log(count) / Math.log(maxCount + 1)) * LAYER_COUNT);
+}
+
+/** Returns dots sized by magnitude, more opaque where their cells hold more quakes. */
+export function* traceHypocenters(
+  grid: DotGrid,
+  magnitudes: Int16Array,
+): SlicedTask<DensityLayer[]> {
+  const dots = grid.listDots();
+  if (dots.length === 0) return [];
+  const maxCount = max(dots, (dot) => dot.quakeCount) ?? 1;
+  const baseRadius = getBaseRadiusInCells(dots.length) * grid.cellSide;
+  const layers = createLayers(getMinDotOpacity(dots.length));
+
+  function traceSlice(start: number, end: number): void {
+    for (const dot of dots.slice(start, end)) {
+      const mag = decodeMagnitude(magnitudes[dot.quakeIndex]) ?? MIN_SIZED_MAGNITUDE;
+      const exponent = clampNumber(mag, MIN_SIZED_MAGNITUDE, MAX_SIZED_MAGNITUDE) - BASE_MAGNITUDE;
+      const radius = baseRadius * RADIUS_RATIO_PER_MAGNITUDE ** exponent;
+      layers[getLayerIndex(dot.quakeCount, maxCount)].path += traceEllipse(dot, radius);
+    }
+  }
+  yield* processInSlices(dots.length, traceSlice, SLICE_DOT_COUNT);
+  return layers.filter((layer) => layer.path !== '');
+}
+
+/** Returns ticks that stand on the surface, more opaque where their columns hold more quakes. */
+export function traceEpicenters(
+  epicenterCounts: Uint32Array,
+  { horizontalDpPerKm, getBoundaryPoint }: SectionLayout,
+): DensityLayer[] {
+  const maxCount = Math.max(1, ...epicenterCounts);
+  const layers = createLayers(getMinTickOpacity(maxCount));
+  epicenterCounts.forEach((count, column) => {
+    if (count === 0) return;
+    const x = column + 0.5;
+    const { y } = getBoundaryPoint(x / horizontalDpPerKm, 'surfaceKm');
+    layers[getLayerIndex(count, maxCount)].path += `M${x} ${y.toFixed(1)}v${-TICK_HEIGHT}`;
+  });
+  return layers.filter((layer) => layer.path !== '');
+}
