@@ -22,6 +22,9 @@ export type RouteParameters = {
   Swarm: { swarmId: string };
   QuakeDetail: { quakeId: string };
   Trends: undefined;
+  CrossSection: undefined;
+  SectionLine: undefined;
+  PanePicker: { paneId: string };
   Timeline: { volcanoId?: VolcanoId } | undefined;
   TimelineFilter: undefined;
   Faq: undefined;

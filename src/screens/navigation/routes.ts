@@ -5,6 +5,10 @@ import { AboutScreen } from '../about/AboutScreen';
 import { AlertEditorScreen } from '../alertEditor/AlertEditorScreen';
 import { DataSourceScreen } from '../dataSource/DataSourceScreen';
 import { ExportSheet } from '../export/ExportSheet';
+import { CrossSectionScreen } from '../crossSection/CrossSectionScreen';
+import { SectionLineSheet } from '../crossSection/SectionLineSheet';
+import { DataSourceScreen } from '../dataSource/DataSourceScreen';
+import { PanePickerSheet } from '../explore/PanePickerSheet';
 import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
 import { FilterSheet } from '../filter/FilterSheet';
 import { HomePointScreen } from '../homePoint/HomePointScreen';
@@ -57,6 +61,13 @@ export const STACK_ROUTES: AnyStackRoute[] = [
     component: AlertEditorScreen,
     hasDragGesture: true,
   },
+    name: 'CrossSection',
+    path: 'cross-section',
+    component: CrossSectionScreen,
+    hasDragGesture: true,
+  },
+  { name: 'SectionLine', path: 'cross-section/line', component: SectionLineSheet, isSheet: true },
+  { name: 'PanePicker', path: 'panes/:paneId', component: PanePickerSheet, isSheet: true },
   { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
   { name: 'Settings', path: 'settings', component: SettingsScreen },
   { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },
