@@ -3,7 +3,6 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import type { RouteParameters } from '../../types/navigation';
 import { AboutScreen } from '../about/AboutScreen';
 import { AlertEditorScreen } from '../alertEditor/AlertEditorScreen';
-import { DataSourceScreen } from '../dataSource/DataSourceScreen';
 import { ExportSheet } from '../export/ExportSheet';
 import { CrossSectionScreen } from '../crossSection/CrossSectionScreen';
 import { SectionLineSheet } from '../crossSection/SectionLineSheet';
@@ -61,6 +60,7 @@ export const STACK_ROUTES: AnyStackRoute[] = [
     component: AlertEditorScreen,
     hasDragGesture: true,
   },
+  {
     name: 'CrossSection',
     path: 'cross-section',
     component: CrossSectionScreen,
