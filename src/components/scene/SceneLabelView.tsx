@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { LABEL_HEIGHT, type SceneLabel } from '../../services/scene/layOutLabels';
+import { applyOpacity } from '../../styles/applyOpacity';
+import { AppText } from '../ui/AppText';
+import { LineSegment } from './LineSegment';
+
+/** Positioned by a transform, so that a camera movement causes no text layout. */
+export function SceneLabelView({ text, x, y, width, leaderLength }: SceneLabel): ReactElement {
+  const { colors } = useTheme();
+  const isLandmark = leaderLength > 0;
+  const transform = [{ translateX: x - width / 2 }, { translateY: y - LABEL_HEIGHT }];
+  const backgroundColor = isLandmark ? applyOpacity(colors.background, 0.5) : undefined;
+  return (
+    <>
+      {isLandmark && (
+        <LineSegment
+          start={{ x, y }}
+          end={{ x, y: y + leaderLength }}
+          color={applyOpacity(colors.text, 0.5)}
+        />
+      )}
+      <View style={[styles.box, { width, transform }]}>
+        <View style={[styles.background, { backgroundColor }]}>
+          <AppText
+            preset="label"
+            color={isLandmark ? 'text' : 'textTertiary'}
+            numberOfLines={1}
+            allowFontScaling={false}
+          >
+            {text}
+          </AppText>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', zIndex: 1, alignItems: 'center' },
+  background: {
+    justifyContent: 'center',
+    height: LABEL_HEIGHT,
+    paddingHorizontal: 5,
+    borderRadius: LABEL_HEIGHT / 2,
+  },
+});

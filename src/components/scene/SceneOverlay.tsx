@@ -1,0 +1,112 @@
+import { useSetAtom } from 'jotai';
+import Globe from 'lucide-react-native/icons/globe';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatInteger } from '../../services/formatting/formatNumber';
+import { listSceneNotes } from '../../services/scene/describeScene';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../styles/tokens';
+import type { Quake } from '../../types/quake';
+import type { PointCloud, SceneSpaceId } from '../../types/scene';
+import { QuakeTooltip } from '../quakes/QuakeTooltip';
+import { SparseViewPrompt } from '../quakes/SparseViewPrompt';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+
+interface SceneOverlayProps {
+  spaceId: SceneSpaceId;
+  pointCloud: PointCloud | null;
+  highlightedQuake: Quake | null;
+  groupCount: number;
+  insets: EdgeInsets;
+  onResetView: () => void;
+}
+
+function GlobePrompt({ outsideCount }: { outsideCount: number }): ReactElement | null {
+  const navigation = useAppNavigation();
+  if (outsideCount === 0) return null;
+  return (
+    <Pill
+      text={`${formatInteger(outsideCount)} beyond the island · Open Globe`}
+      leading={<Icon icon={Globe} color="accent" size="sm" />}
+      onPress={() => navigation.navigate('Globe')}
+      style={styles.prompt}
+    />
+  );
+}
+
+/** The tooltip or prompts at the top of a scene, and its notes and Reset View at the bottom. */
+export function SceneOverlay({
+  spaceId,
+  pointCloud,
+  highlightedQuake,
+  groupCount,
+  insets,
+  onResetView,
+}: SceneOverlayProps): ReactElement {
+  const setSelectedQuake = useSetAtom(selectedQuakeAtom);
+  return (
+    <View style={[styles.overlay, insets]}>
+      <View style={styles.header}>
+        {highlightedQuake ? (
+          <QuakeTooltip
+            quake={highlightedQuake}
+            detail={groupCount > 1 ? `strongest of ${formatInteger(groupCount)} here` : undefined}
+            onClose={() => setSelectedQuake(null)}
+            style={styles.tooltip}
+          />
+        ) : (
+          <>
+            <SparseViewPrompt style={styles.prompt} />
+            <GlobePrompt outsideCount={pointCloud?.outsideCount ?? 0} />
+          </>
+        )}
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.notes}>
+          {listSceneNotes(spaceId, pointCloud).map((note) => (
+            <AppText
+              key={note}
+              preset="footnote"
+              color="textTertiary"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {note}
+            </AppText>
+          ))}
+        </View>
+        <Pill text="Reset View" icon={RotateCcw} onPress={onResetView} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  tooltip: { flex: 1 },
+  prompt: { maxWidth: '100%' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  notes: { flex: 1, paddingBottom: SPACING.sm, pointerEvents: 'none' },
+});

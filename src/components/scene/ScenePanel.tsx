@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useQuakeSelection } from '../../hooks/useQuakeSelection';
+import { useSelectionMessage } from '../../hooks/useSelectionMessage';
+import { SPACING } from '../../styles/tokens';
+import { BottomPanel } from '../ui/BottomPanel';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+
+const SIDE_PANEL_WIDTH = 320;
+const MIN_SECTION_WIDTH = 280;
+
+interface ScenePanelProps {
+  isBeside: boolean;
+  children: ReactNode;
+}
+
+/** Sections share a row when the panel is wide enough. */
+export function ScenePanelSection({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.section}>{children}</View>;
+}
+
+/** Holds a scene's controls, or the message for an empty or failed selection. */
+export function ScenePanel({ isBeside, children }: ScenePanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { state } = useQuakeSelection();
+  const selectionMessage = useSelectionMessage();
+  const content = (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sections}>
+      {selectionMessage ? (
+        <ScenePanelSection>
+          <Notice tone={state === 'error' ? 'warning' : 'accent'} {...selectionMessage} />
+        </ScenePanelSection>
+      ) : (
+        children
+      )}
+    </ScrollView>
+  );
+
+  if (isBeside) {
+    const padding = {
+      paddingTop: insets.top,
+      paddingRight: insets.right + SPACING.lg,
+      paddingBottom: Math.max(insets.bottom, SPACING.lg),
+    };
+    return (
+      <View style={[styles.sideColumn, padding]}>
+        <Card style={styles.sidePanel}>{content}</Card>
+      </View>
+    );
+  }
+  const padding = {
+    paddingLeft: insets.left + SPACING.lg,
+    paddingRight: insets.right + SPACING.lg,
+  };
+  return <BottomPanel style={[styles.bottomPanel, padding]}>{content}</BottomPanel>;
+}
+
+const styles = StyleSheet.create({
+  bottomPanel: { maxHeight: '50%' },
+  sideColumn: { justifyContent: 'flex-end' },
+  sidePanel: { flexShrink: 1, width: SIDE_PANEL_WIDTH },
+  sections: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xxl,
+  },
+  section: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SECTION_WIDTH, gap: SPACING.xs },
+});

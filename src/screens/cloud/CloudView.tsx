@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import { Scene } from '../../components/scene/Scene';
+import { SceneBoundary } from '../../components/scene/SceneBoundary';
+import { ScenePanelSection } from '../../components/scene/ScenePanel';
+import { ColorModeControl } from '../../components/scene/ColorModeControl';
+import { useColorMode } from '../../hooks/scene/useColorMode';
+import { useSceneQuakes } from '../../hooks/scene/useSceneQuakes';
+import { ISLAND_DEPTH_EXAGGERATION } from '../../services/scene/scenePositions';
+import { ISLAND_SPACE } from '../../services/scene/sceneSpaces';
+import { TimeControl } from './TimeControl';
+import { useTimePlayback } from './useTimePlayback';
+
+function CloudScene(): ReactElement {
+  const quakes = useSceneQuakes(ISLAND_SPACE);
+  const pointCloud = quakes?.pointCloud ?? null;
+  const [colorMode, setColorMode] = useColorMode(pointCloud);
+  const playback = useTimePlayback(pointCloud?.timeWindow ?? null);
+  const { timeStep, isPlaying } = playback;
+  const appearance = useMemo(
+    () => ({ colorMode, timeStep, isPlaying, depthExaggeration: ISLAND_DEPTH_EXAGGERATION }),
+    [colorMode, timeStep, isPlaying],
+  );
+
+  return (
+    <Scene space={ISLAND_SPACE} quakes={quakes} appearance={appearance}>
+      <ScenePanelSection>
+        <TimeControl pointCloud={pointCloud} playback={playback} />
+      </ScenePanelSection>
+      <ScenePanelSection>
+        <ColorModeControl pointCloud={pointCloud} appearance={appearance} onChange={setColorMode} />
+      </ScenePanelSection>
+    </Scene>
+  );
+}
+
+export function CloudView(): ReactElement {
+  return (
+    <SceneBoundary>
+      <CloudScene />
+    </SceneBoundary>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { SliderRow } from '../../components/scene/SliderRow';
+import { AppText } from '../../components/ui/AppText';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { Slider } from '../../components/ui/Slider';
+import { formatCount } from '../../services/formatting/formatNumber';
+import { formatStepTime } from '../../services/scene/describeScene';
+import { LAST_TIME_STEP } from '../../services/scene/timeSteps';
+import { RADII } from '../../styles/tokens';
+import type { PointCloud } from '../../types/scene';
+import type { TimePlayback } from './useTimePlayback';
+
+const ROW_HEIGHT = 57;
+
+interface TimeControlProps {
+  pointCloud: PointCloud | null;
+  playback: TimePlayback;
+}
+
+export function TimeControl({ pointCloud, playback }: TimeControlProps): ReactElement {
+  if (pointCloud === null) return <Skeleton height={ROW_HEIGHT} radius={RADII.button} />;
+  if (pointCloud.drawnCount === 0) {
+    return <AppText preset="bodyStrong">No quakes to show beneath the island</AppText>;
+  }
+
+  const { timeStep, isPlaying, seekToStep, togglePlayback } = playback;
+  const title = `Up to ${formatStepTime(timeStep, pointCloud.timeWindow)}`;
+  const countText = formatCount(pointCloud.cumulativeCounts[timeStep], 'quake');
+  return (
+    <SliderRow title={title} detail={countText} playback={{ isPlaying, onToggle: togglePlayback }}>
+      <Slider
+        label="Time"
+        value={timeStep}
+        valueText={`${title}, ${countText}`}
+        min={0}
+        max={LAST_TIME_STEP}
+        step={1}
+        accessibilityStep={LAST_TIME_STEP / 10}
+        onChange={seekToStep}
+      />
+    </SliderRow>
+  );
+}
