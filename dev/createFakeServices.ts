@@ -34,6 +34,7 @@ export function createFakeServices(
     network,
     billing: new FakeBilling(keyValueStore),
     pushGateway: new FakePushGateway(network),
+    runWorklet: async (worklet, ...workletArguments) => worklet(...workletArguments),
     requestLocation: async () => ({ status: 'granted', coordinates: VOLCANO_VILLAGE }),
     getRegionCode: () => null,
     getTimeZone: () => 'Pacific/Honolulu',

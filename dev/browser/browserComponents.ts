@@ -1,3 +1,4 @@
+import { LazySceneCanvas } from '../../src/components/device/LazySceneCanvas';
 import type { DeviceComponents } from '../../src/hooks/DependencyContext';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserMarker, BrowserPolygon } from './BrowserMapOverlays';
@@ -8,4 +9,5 @@ export const browserComponents: DeviceComponents = {
   MapView: BrowserMapView,
   Marker: BrowserMarker,
   Polygon: BrowserPolygon,
+  SceneCanvas: LazySceneCanvas,
 };

@@ -8,4 +8,5 @@ export const fakeComponents: DeviceComponents = {
   MapView: (props) => createElement('MapView', { ...props, testID: 'map' }),
   Marker: (props) => createElement('Marker', props),
   Polygon: (props) => createElement('Polygon', { ...props, testID: 'polygon' }),
+  SceneCanvas: (props) => createElement('SceneCanvas', { ...props, testID: 'scene-canvas' }),
 };

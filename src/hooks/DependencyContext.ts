@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType, type RefAttributes } from 'react';
 import type { MapMarkerProps, MapPolygonProps, MapViewProps, Region } from 'react-native-maps';
 import type { DateTimePickerProps } from '../types/dateTimePicker';
+import type { SceneCanvasProps } from '../types/scene';
 import type { AppServices } from '../types/services';
 
 export interface MapHandle {
@@ -13,6 +14,7 @@ export interface DeviceComponents {
   MapView: ComponentType<MapViewProps & RefAttributes<MapHandle>>;
   Marker: ComponentType<MapMarkerProps>;
   Polygon: ComponentType<MapPolygonProps>;
+  SceneCanvas: ComponentType<SceneCanvasProps>;
 }
 
 export interface AppDependencies {

@@ -30,6 +30,11 @@ export type RouteParameters = {
   Faq: undefined;
   FaqPage: { kind: string; id: string };
   AlertEditor: { ruleId?: string } | undefined;
+  Cloud: undefined;
+  Spin: undefined;
+  Globe: undefined;
+  IslandGuide: undefined;
+  GlobeGuide: undefined;
   FeltShaking: undefined;
   Settings: undefined;
   HomePoint: undefined;

@@ -3,6 +3,7 @@ import type { ComputeSha256 } from './digest';
 import type { FileExchange } from './fileExchange';
 import type { Coordinates } from './geometry';
 import type { PushGateway } from './push';
+import type { WorkletRunner } from './scene';
 import type { FileStore, KeyValueStore, RecordStore } from './storage';
 
 export type Fetch = (url: string, init?: RequestInit) => Promise<Response>;
@@ -35,6 +36,7 @@ export interface AppServices {
   network: NetworkMonitor;
   billing: Billing;
   pushGateway: PushGateway;
+  runWorklet: WorkletRunner;
   requestLocation(): Promise<LocationResult>;
   /** ISO 3166 code of the device's region setting. */
   getRegionCode(): string | null;

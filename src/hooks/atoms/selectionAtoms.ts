@@ -1,5 +1,5 @@
 import { bisectLeft } from 'd3-array';
-import { atom } from 'jotai';
+import { atom, type Getter } from 'jotai';
 import { createCatalog } from '../../services/catalog/createCatalog';
 import { filterQuakes } from '../../services/catalog/filterQuakes';
 import { getLiveAnchorTime } from '../../services/quakes/getDataStatus';
@@ -8,7 +8,7 @@ import { LIVE_SOURCE_ID } from '../../services/quakes/parseFeed';
 import { parseSearchQuery } from '../../services/quakes/parseSearchQuery';
 import { getHistoricWindow, getRelativeWindow } from '../../services/quakes/timeRanges';
 import type { QuakeSelection } from '../../types/catalog';
-import type { TimeWindow } from '../../types/filter';
+import type { RegionId, TimeWindow } from '../../types/filter';
 import type { Quake } from '../../types/quake';
 import { liveDataStatusAtom } from './dataStatusAtoms';
 import { nowAtom } from './deviceAtoms';
@@ -44,17 +44,22 @@ const oldestLiveTimeAtom = atom((get) => {
   return times[bisectLeft(times, get(timeWindowAtom).start)] ?? Infinity;
 });
 
-/** The filtered quakes of the displayed source, shared by every view. */
-export const quakeSelectionAtom = atom((get): QuakeSelection => {
+function selectQuakes(get: Getter, region: RegionId): QuakeSelection {
   const historicCatalog = get(historicViewAtom)?.catalog;
   const catalog = historicCatalog ?? get(liveCatalogAtom);
   const timeWindow = historicCatalog
     ? get(timeWindowAtom)
     : { start: get(oldestLiveTimeAtom), end: Infinity };
-  const { region, query } = get(filterAtom);
+  const { query } = get(filterAtom);
   const criteria = { region, timeWindow, ...parseSearchQuery(query) };
   return { catalog, quakeIndexes: filterQuakes(catalog, criteria) };
-});
+}
+
+/** The filtered quakes of the displayed source, shared by every view. */
+export const quakeSelectionAtom = atom((get) => selectQuakes(get, get(filterAtom).region));
+
+/** The quakes that the Globe opens with. */
+export const worldwideSelectionAtom = atom((get) => selectQuakes(get, 'world'));
 
 /** The quake that the user tapped last, which every view highlights. */
 export const selectedQuakeAtom = atom<Quake | null>(null);

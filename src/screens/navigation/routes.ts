@@ -6,17 +6,22 @@ import { AlertEditorScreen } from '../alertEditor/AlertEditorScreen';
 import { ExportSheet } from '../export/ExportSheet';
 import { CrossSectionScreen } from '../crossSection/CrossSectionScreen';
 import { SectionLineSheet } from '../crossSection/SectionLineSheet';
+import { CloudScreen } from '../cloud/CloudScreen';
 import { DataSourceScreen } from '../dataSource/DataSourceScreen';
 import { PanePickerSheet } from '../explore/PanePickerSheet';
 import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
 import { FilterSheet } from '../filter/FilterSheet';
+import { GlobeScreen } from '../globe/GlobeScreen';
 import { HomePointScreen } from '../homePoint/HomePointScreen';
 import { PrivacyScreen } from '../legal/PrivacyScreen';
 import { TermsScreen } from '../legal/TermsScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { QuakeDetailScreen } from '../quakeDetail/QuakeDetailScreen';
 import { QuakeListScreen } from '../quakeList/QuakeListScreen';
+import { GlobeGuideSheet } from '../sceneGuide/GlobeGuideSheet';
+import { IslandGuideSheet } from '../sceneGuide/IslandGuideSheet';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { SpinScreen } from '../spin/SpinScreen';
 import { SwarmScreen } from '../swarm/SwarmScreen';
 import { TimelineFilterSheet } from '../timeline/TimelineFilterSheet';
 import { TrendsScreen } from '../trends/TrendsScreen';
@@ -68,6 +73,11 @@ export const STACK_ROUTES: AnyStackRoute[] = [
   },
   { name: 'SectionLine', path: 'cross-section/line', component: SectionLineSheet, isSheet: true },
   { name: 'PanePicker', path: 'panes/:paneId', component: PanePickerSheet, isSheet: true },
+  { name: 'Cloud', path: 'cloud', component: CloudScreen, hasDragGesture: true },
+  { name: 'Spin', path: 'spin', component: SpinScreen, hasDragGesture: true },
+  { name: 'Globe', path: 'globe', component: GlobeScreen, hasDragGesture: true },
+  { name: 'IslandGuide', path: 'island-guide', component: IslandGuideSheet, isSheet: true },
+  { name: 'GlobeGuide', path: 'globe-guide', component: GlobeGuideSheet, isSheet: true },
   { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
   { name: 'Settings', path: 'settings', component: SettingsScreen },
   { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },

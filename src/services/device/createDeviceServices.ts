@@ -12,6 +12,7 @@ import { USGS_URL } from '../http/officialLinks';
 import { createRecordStore } from '../storage/createRecordStore';
 import { createDeviceBilling } from './createDeviceBilling';
 import { createDevicePushGateway } from './createDevicePushGateway';
+import { createWorkletRunner } from './createWorkletRunner';
 import { deviceFileExchange } from './deviceFileExchange';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
@@ -40,6 +41,7 @@ export function createDeviceServices(config: AppConfig = readBuildConfig()): App
     network: deviceNetworkMonitor,
     billing: createDeviceBilling(),
     pushGateway: createDevicePushGateway(),
+    runWorklet: createWorkletRunner(),
     requestLocation: requestDeviceLocation,
     getRegionCode: () => getLocales()[0].regionCode,
     getTimeZone: () => getCalendars()[0].timeZone ?? 'Pacific/Honolulu',
