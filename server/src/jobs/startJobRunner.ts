@@ -7,25 +7,42 @@ import { runWithAdvisoryLock } from './runWithAdvisoryLock';
 /** Exceeds the number of scheduled jobs, so that a slow provider delays no other job. */
 const CONCURRENCY = 12;
 
-const SCHEDULED_JOBS = JOBS.flatMap(({ name, schedule }) =>
-  // The next scheduled run is the retry, and the key keeps runs from accumulating.
-  schedule ? [{ task: name, match: schedule, options: { jobKey: name, maxAttempts: 1 } }] : [],
-);
+const LOCK_RETRY_DELAY_MS = 1000;
 
-function createTask(context: ServerContext, job: JobDefinition): Task {
-  return (payload, helpers) => {
-    const runJob = (): Promise<void> => job.runJob(context, payload, helpers);
-    return job.schedule ? runWithAdvisoryLock(context.pool, job.name, runJob) : runJob();
+/** The next scheduled run is the retry, and the key keeps runs from accumulating. */
+function getQueueOptions(jobName: string): { jobKey: string; maxAttempts: number } {
+  return { jobKey: jobName, maxAttempts: 1 };
+}
+
+function createTask(context: ServerContext, job: JobDefinition, jobs: JobDefinition[]): Task {
+  const dependentJobs = jobs.filter(({ runsAfter }) => runsAfter?.includes(job.name));
+  return async (payload, helpers) => {
+    async function runJob(): Promise<void> {
+      await job.runJob(context, payload, helpers);
+      for (const { name } of dependentJobs) await helpers.addJob(name, {}, getQueueOptions(name));
+    }
+    if (!job.schedule) return runJob();
+
+    const hasRun = await runWithAdvisoryLock(context.pool, job.name, runJob);
+    if (hasRun || !job.runsAfter) return;
+    // The run in progress may have read its input before the preceding job stored it.
+    const runAt = new Date(Date.now() + LOCK_RETRY_DELAY_MS);
+    await helpers.addJob(job.name, {}, { ...getQueueOptions(job.name), runAt });
   };
 }
 
 /** Queues every scheduled job to run now. */
-export async function enqueueScheduledJobs(runner: Runner): Promise<void> {
-  for (const { task, options } of SCHEDULED_JOBS) await runner.addJob(task, {}, options);
+export async function enqueueScheduledJobs(runner: Runner, jobs = JOBS): Promise<void> {
+  for (const { name, schedule } of jobs) {
+    if (schedule) await runner.addJob(name, {}, getQueueOptions(name));
+  }
 }
 
-export async function startJobRunner(context: ServerContext): Promise<Runner> {
+export async function startJobRunner(context: ServerContext, jobs = JOBS): Promise<Runner> {
   const { pool, logger } = context;
+  const cronItems = jobs.flatMap(({ name, schedule }) =>
+    schedule ? [{ task: name, match: schedule, options: getQueueOptions(name) }] : [],
+  );
   const runner = await run({
     pgPool: pool,
     concurrency: CONCURRENCY,
@@ -33,9 +50,9 @@ export async function startJobRunner(context: ServerContext): Promise<Runner> {
     logger: new Logger(
       () => (level, message) => (level === 'error' ? logger.error(message) : logger.debug(message)),
     ),
-    taskList: Object.fromEntries(JOBS.map((job) => [job.name, createTask(context, job)])),
-    parsedCronItems: parseCronItems(SCHEDULED_JOBS),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job, jobs)])),
+    parsedCronItems: parseCronItems(cronItems),
   });
-  await enqueueScheduledJobs(runner);
+  await enqueueScheduledJobs(runner, jobs);
   return runner;
 }

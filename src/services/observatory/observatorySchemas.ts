@@ -6,6 +6,9 @@ import { VOLCANO_IDS } from '../geometry/volcanoes';
 export const ALERT_LEVELS = ['unassigned', 'normal', 'advisory', 'watch', 'warning'] as const;
 export const COLOR_CODES = ['unassigned', 'green', 'yellow', 'orange', 'red'] as const;
 
+/** A status report lists only this many of each volcano's newest notices. */
+export const MAX_NOTICE_COUNT_PER_VOLCANO = 20;
+
 const levelFields = {
   volcano: z.enum(VOLCANO_IDS),
   alertLevel: z.enum(ALERT_LEVELS).nullable(),
