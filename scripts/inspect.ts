@@ -1,9 +1,13 @@
 import { inspectFeeds } from './inspect/inspectFeeds';
+import { inspectNotices } from './inspect/inspectNotices';
 import { inspectQuakes } from './inspect/inspectQuakes';
+import { inspectTilt } from './inspect/inspectTilt';
 
 const SUBCOMMANDS = new Map<string, (filePaths: string[]) => Promise<unknown>>([
   ['feeds', inspectFeeds],
   ['quakes', inspectQuakes],
+  ['tilt', inspectTilt],
+  ['notices', inspectNotices],
 ]);
 
 async function runSubcommand([name, ...filePaths]: string[]): Promise<unknown> {

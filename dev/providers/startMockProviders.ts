@@ -2,6 +2,8 @@ import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import type { Environment } from '../../server/src/config';
 import { MockGoogleOAuth } from './google/MockGoogleOAuth';
+import { MockHvo } from './hvo/MockHvo';
+import { registerHvoRoutes } from './hvo/registerHvoRoutes';
 import { registerFaultInjection, type ProviderFault } from './registerFaultInjection';
 import { MockFdsn } from './usgs/MockFdsn';
 import { MockAppStore } from './stores/MockAppStore';
@@ -18,6 +20,7 @@ export interface MockProviders {
   faults: Map<string, ProviderFault>;
   usgs: MockUsgs;
   fdsn: MockFdsn;
+  hvo: MockHvo;
   googleOAuth: MockGoogleOAuth;
   appStore: MockAppStore;
   googlePlay: MockGooglePlay;
@@ -43,6 +46,8 @@ export async function startMockProviders(
   registerUsgsRoutes(app, usgs);
   const fdsn = new MockFdsn(usgs);
   registerFdsnRoutes(app, fdsn);
+  const hvo = new MockHvo();
+  registerHvoRoutes(app, hvo);
   const googleOAuth = new MockGoogleOAuth();
   googleOAuth.registerRoutes(app);
   const appStore = new MockAppStore();
@@ -55,6 +60,8 @@ export async function startMockProviders(
     url,
     serverEnvironment: {
       USGS_URL: url,
+      HVO_URL: url,
+      NOAA_URL: url,
       FDSN_REQUEST_INTERVAL_MS: '0',
       ...appStore.createServerEnvironment(url),
       ...googlePlay.createServerEnvironment(url),
@@ -62,6 +69,7 @@ export async function startMockProviders(
     faults,
     usgs,
     fdsn,
+    hvo,
     googleOAuth,
     appStore,
     googlePlay,

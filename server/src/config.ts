@@ -10,7 +10,11 @@ const configSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   /** Addresses whose X-Forwarded-For is trusted. A public client cannot forge its address. */
   TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
+  /** Per client address and instance. A carrier puts many phones behind one address. */
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   USGS_URL: z.url().default(USGS_URL),
+  HVO_URL: z.url().default('https://volcanoes.usgs.gov'),
+  NOAA_URL: z.url().default('https://gml.noaa.gov'),
   FDSN_REQUEST_INTERVAL_MS: z.coerce.number().min(0).default(FDSN_REQUEST_INTERVAL_MS),
   ...PURCHASE_SETTINGS,
 });

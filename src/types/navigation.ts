@@ -4,6 +4,7 @@ export type TabParameters = {
   Home: undefined;
   Map: undefined;
   Explore: undefined;
+  Volcanoes: { section?: string } | undefined;
   Alerts: undefined;
 };
 
@@ -36,6 +37,10 @@ export type RouteParameters = {
   IslandGuide: undefined;
   GlobeGuide: undefined;
   FeltShaking: undefined;
+  VolcanoDetail: { volcanoId: string };
+  Notice: { noticeId: string };
+  Camera: { cameraId: string };
+  Feedback: undefined;
   Settings: undefined;
   HomePoint: undefined;
   Paywall: undefined;

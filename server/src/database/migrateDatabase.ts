@@ -2,10 +2,12 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { Migrator, type Migration } from 'kysely';
 import type { ServerContext } from '../createServerContext';
 import { createCatalogTables } from './migrations/createCatalogTables';
+import { createObservatoryTables } from './migrations/createObservatoryTables';
 
 /** Applied in the order of their names. A released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-catalog': createCatalogTables,
+  '002-observatory': createObservatoryTables,
 };
 
 /** Both migrators take a database lock, so several instances can start at once. */

@@ -1,4 +1,5 @@
 import type { JobDefinition } from './JobDefinition';
+import { OBSERVATORY_JOBS } from './observatoryJobs';
 import { updateCatalogJob } from './updateCatalogJob';
 
-export const JOBS: JobDefinition[] = [updateCatalogJob];
+export const JOBS: JobDefinition[] = [...OBSERVATORY_JOBS, updateCatalogJob];
