@@ -11,7 +11,7 @@ defineScreenshots('paywall purchase', async (page, captureScreen) => {
   await page.getByRole('radio', { name: /^Monthly/ }).click();
   await configureBilling(page, { purchaseStatus: 'refused' });
   await page.getByRole('button', { name: /^Unlock for/ }).click();
-  await page.getByText('The purchase didn’t go through').waitFor();
+  await page.getByText('Purchase declined').waitFor();
   await captureScreen('paywall-refused');
 
   await configureBilling(page, { purchaseStatus: 'purchased' });
@@ -72,6 +72,6 @@ defineStateScreenshots('paywall upgrade', async (page, captureScreen) => {
   await captureScreen('paywall-upgrade');
 
   await page.getByRole('button', { name: /^Upgrade for/ }).click();
-  await page.getByText('Your monthly plan still renews').waitFor();
+  await page.getByRole('button', { name: 'Cancel Monthly' }).waitFor();
   await captureScreen('paywall-upgraded');
 });

@@ -16,8 +16,8 @@ const NOTICES: Partial<Record<CheckoutOutcome, ComponentProps<typeof Notice>>> =
   refused: {
     tone: 'danger',
     icon: CircleAlert,
-    title: 'The purchase didn’t go through',
-    message: `Check the payment method and purchase settings of your ${STORE_NAME} account.`,
+    title: 'Purchase declined',
+    message: `Check the payment settings of your ${STORE_NAME} account.`,
   },
   unreachable: {
     tone: 'danger',

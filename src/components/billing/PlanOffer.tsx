@@ -31,35 +31,31 @@ export function PlanOffer({ checkout, isCompact }: PlanOfferProps): ReactElement
   const actionName = useIsUnlocked() ? 'Upgrade' : 'Unlock';
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={styles.scroll}
-      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
-    >
-      <OfferIntroduction isCompact={isCompact} />
-      {isLoading && <PlanOptionsSkeleton isCompact={isCompact} />}
-      {!isLoading && !selectedPlan && (
-        <Notice
-          tone="warning"
-          icon={CloudOff}
-          title="The store is unavailable"
-          message="Prices couldn’t be loaded. Check your connection and that you’re signed in to the store."
-          action={{ label: 'Try again', onPress: reloadPlans }}
-        />
-      )}
-      {selectedPlan && (
-        <PlanOptions
-          plans={plans}
-          selectedPlanId={selectedPlan.id}
-          onSelect={setSelectedPlanId}
-          isCompact={isCompact}
-          isDisabled={checkout.isBusy}
-        />
-      )}
-      <CheckoutNotice outcome={checkout.outcome} />
-      <View>
+    <ScrollView alwaysBounceVertical={false} style={styles.scroll}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
+        <OfferIntroduction isCompact={isCompact} />
+        {isLoading && <PlanOptionsSkeleton isCompact={isCompact} />}
+        {!isLoading && !selectedPlan && (
+          <Notice
+            tone="warning"
+            icon={CloudOff}
+            title="The store is unavailable"
+            message="Prices couldn’t be loaded. Check your connection and that you’re signed in to the store."
+            action={{ label: 'Try again', onPress: reloadPlans }}
+          />
+        )}
         {selectedPlan && (
-          <>
+          <PlanOptions
+            plans={plans}
+            selectedPlanId={selectedPlan.id}
+            onSelect={setSelectedPlanId}
+            isCompact={isCompact}
+            isDisabled={checkout.isBusy}
+          />
+        )}
+        <CheckoutNotice outcome={checkout.outcome} />
+        {selectedPlan && (
+          <View>
             <Button
               label={
                 isPurchasing
@@ -73,10 +69,10 @@ export function PlanOffer({ checkout, isCompact }: PlanOfferProps): ReactElement
             <AppText preset="footnote" color="textTertiary" align="center" style={styles.terms}>
               {describePaymentTerms(selectedPlan, STORE_NAME)}
             </AppText>
-          </>
+          </View>
         )}
-        <OfferLinks checkout={checkout} />
       </View>
+      <OfferLinks checkout={checkout} />
     </ScrollView>
   );
 }

@@ -4,7 +4,6 @@ import Svg, { Ellipse, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import { createRidgelines } from '../../services/geometry/createRidgelines';
 import { getDepthColor } from '../../styles/depthScale';
-import { RADII } from '../../styles/tokens';
 
 /** Coordinates are km from the island's center at sea level. */
 const VIEW_BOX = '-110 -42 220 160';
@@ -13,13 +12,13 @@ const RING_SPACING = 20;
 const RING_RADIUS_KM = 92;
 const FORESHORTENING = 0.3;
 
-/** The island's relief above one ring for each color of the depth scale. It is decorative. */
+/** The island's relief above one ring for each color of the depth scale. It fills its parent. */
 export function IslandIllustration(): ReactElement {
   const { colors } = useTheme();
   const ridgelines = useMemo(() => createRidgelines(FORESHORTENING), []);
   const radii = { rx: RING_RADIUS_KM, ry: RING_RADIUS_KM * FORESHORTENING };
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         {RING_DEPTHS_KM.map((depthKm, ringIndex) => (
           <Ellipse
@@ -46,7 +45,3 @@ export function IslandIllustration(): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1, marginBottom: RADII.sheet },
-});

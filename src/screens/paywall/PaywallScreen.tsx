@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OfferLayout } from '../../components/billing/OfferLayout';
 import { PlanOffer } from '../../components/billing/PlanOffer';
 import { Button } from '../../components/ui/Button';
@@ -8,6 +9,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { activePlanAtom } from '../../hooks/atoms/entitlementAtoms';
 import { useCheckout } from '../../hooks/queries/useCheckout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { RADII } from '../../styles/tokens';
 import { IslandIllustration } from './IslandIllustration';
 import { PurchaseConfirmation } from './PurchaseConfirmation';
 
@@ -34,11 +36,20 @@ export function PaywallScreen(): ReactElement {
   }
   return (
     <Screen header={header}>
-      <OfferLayout
-        renderOffer={(isCompact) => <PlanOffer checkout={checkout} isCompact={isCompact} />}
-      >
-        <IslandIllustration />
-      </OfferLayout>
+      <View style={styles.content}>
+        <OfferLayout
+          renderOffer={(isCompact) => <PlanOffer checkout={checkout} isCompact={isCompact} />}
+        >
+          <View style={styles.illustration}>
+            <IslandIllustration />
+          </View>
+        </OfferLayout>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 1000 },
+  illustration: { flex: 1, marginBottom: RADII.sheet },
+});

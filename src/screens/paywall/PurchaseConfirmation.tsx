@@ -2,17 +2,18 @@ import Box from 'lucide-react-native/icons/box';
 import Earth from 'lucide-react-native/icons/earth';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Layers from 'lucide-react-native/icons/layers';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RedundantSubscriptionNotice } from '../../components/billing/RedundantSubscriptionNotice';
+import { AppText } from '../../components/ui/AppText';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { StateMessage } from '../../components/ui/StateMessage';
 import { useNow } from '../../hooks/useNow';
 import { describeExpiry, PLAN_NAMES } from '../../services/billing/describePlan';
+import { SPACING } from '../../styles/tokens';
 import type { ActivePlan } from '../../types/billing';
+import { IslandIllustration } from './IslandIllustration';
 
 const PAID_FEATURES = [
   { icon: Box, title: '3D Cloud and Spin View', subtitle: 'Orbit the quakes under the island' },
@@ -25,12 +26,17 @@ export function PurchaseConfirmation({ activePlan }: { activePlan: ActivePlan })
   const now = useNow();
   return (
     <ScrollContent>
-      <View aria-live="polite">
-        <StateMessage
-          icon={LockOpen}
-          title="Mahalo! Everything is unlocked"
-          message={`${PLAN_NAMES[activePlan.planId]} · ${describeExpiry(activePlan, now)}`}
-        />
+      <View style={styles.illustration}>
+        <IslandIllustration />
+      </View>
+      <View accessible role="alert" aria-live="polite" style={styles.message}>
+        <AppText preset="title" align="center">
+          Mahalo!
+        </AppText>
+        <AppText align="center">Everything is unlocked.</AppText>
+        <AppText preset="caption" color="textSecondary" align="center">
+          {PLAN_NAMES[activePlan.planId]} · {describeExpiry(activePlan, now)}
+        </AppText>
       </View>
       <RedundantSubscriptionNotice />
       <ListGroup>
@@ -41,3 +47,8 @@ export function PurchaseConfirmation({ activePlan }: { activePlan: ActivePlan })
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { flex: 1, minHeight: 100, maxHeight: 400 },
+  message: { gap: SPACING.xs, marginBottom: SPACING.xs },
+});

@@ -1,6 +1,6 @@
 import type { OwnedPurchase, Validation } from '../../types/billing';
 import type { AppServices } from '../../types/services';
-import { fetchResponse } from '../http/fetchResponse';
+import { postJson } from '../http/postJson';
 import { HOUR_MS } from '../time/durations';
 import { VALIDATION_PATH, validationSchema } from './purchaseSchemas';
 
@@ -12,11 +12,8 @@ export async function fetchValidation(
   { fetch, config }: Pick<AppServices, 'fetch' | 'config'>,
   { storeId, planId, token, purchasedAt }: OwnedPurchase,
 ): Promise<Validation> {
-  const response = await fetchResponse(fetch, config.serverUrl + VALIDATION_PATH, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ storeId, planId, token }),
-  });
+  const receipt = { storeId, planId, token };
+  const response = await postJson(fetch, config.serverUrl + VALIDATION_PATH, receipt);
   const validation = validationSchema.parse(await response.json());
 
   const ageMs = Date.now() - purchasedAt;
