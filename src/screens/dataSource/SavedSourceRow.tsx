@@ -45,7 +45,6 @@ export function SavedSourceRow({
         >
           {isConfirming ? 'Delete this copy?' : `Saved ${formatDate(source.loadedAt)}`}
         </AppText>
-        {isConfirming && <TextButton label="Keep" onPress={() => setIsConfirming(false)} />}
         {!isConfirming && onRefresh && (
           <TextButton label="Refresh" isDisabled={isDisabled} onPress={onRefresh} />
         )}
@@ -55,6 +54,8 @@ export function SavedSourceRow({
           isDisabled={isDisabled}
           onPress={isConfirming ? onDelete : () => setIsConfirming(true)}
         />
+        {/* Keep takes the position of Delete, so that a double tap deletes nothing. */}
+        {isConfirming && <TextButton label="Keep" onPress={() => setIsConfirming(false)} />}
       </View>
     </View>
   );

@@ -6,19 +6,19 @@ import { processInSlices } from '../scheduling/slicedTasks';
 import { ensureCapacity } from './ensureCapacity';
 import { encodeQuakeText } from './quakeText';
 import { sortIndexesByValue } from './sortIndexesByValue';
-import { createDictionaryBuilder, mapTextColumns, TEXT_COLUMN_NAMES } from './textColumn';
+import { createDictionaryBuilder, mapTextColumns } from './textColumn';
 
-/** The position of each field in a buffered row. The text codes follow `firstCode`. */
-const OFFSETS = { updated: 0, lat: 1, lon: 2, depthKm: 3, magnitude: 4, firstCode: 5 };
-const ROW_LENGTH = OFFSETS.firstCode + TEXT_COLUMN_NAMES.length;
+/** The fields other than the time. `addQuake` writes them in the order that `copyRows` reads. */
+const ROW_LENGTH = 13;
 /** Rows are buffered in blocks, so that growth never copies them. */
 const BLOCK_ROW_COUNT = 1024;
+const SLICE_ROW_COUNT = 4000;
 
 interface CatalogBuilder {
   hasId(id: string): boolean;
   /** Adds a row. An empty or repeated id gets the row number as a suffix, so ids are unique. */
   addQuake(quake: Quake): void;
-  /** Sorts the rows by time. Rows with equal times keep the order in which they were added. */
+  /** Sorts the rows by time into columns. */
   buildCatalog(): SlicedTask<QuakeCatalog>;
 }
 
@@ -35,67 +35,74 @@ export function createCatalogBuilder(sourceId: string): CatalogBuilder {
     return { ...quake, id, ids: [id, ...quake.ids.filter((alias) => alias !== quake.id)] };
   }
 
+  // The columns are spelled out, because a loop over their names is slow without a JIT.
   function addQuake(quake: Quake): void {
-    const rowStart = (count % BLOCK_ROW_COUNT) * ROW_LENGTH;
-    if (rowStart === 0) blocks.push(new Float64Array(BLOCK_ROW_COUNT * ROW_LENGTH));
-    const block = blocks[blocks.length - 1];
-    block[rowStart + OFFSETS.updated] = quake.updated;
-    block[rowStart + OFFSETS.lat] = quake.lat;
-    block[rowStart + OFFSETS.lon] = quake.lon;
-    block[rowStart + OFFSETS.depthKm] = quake.depthKm ?? NaN;
-    block[rowStart + OFFSETS.magnitude] = encodeMagnitude(quake.mag);
-
     const text = encodeQuakeText(ensureUniqueId(quake));
-    for (let columnIndex = 0; columnIndex < TEXT_COLUMN_NAMES.length; columnIndex++) {
-      const name = TEXT_COLUMN_NAMES[columnIndex];
-      const code = dictionaries[name].encodeValue(text[name]);
-      block[rowStart + OFFSETS.firstCode + columnIndex] = code;
-    }
+    let offset = (count % BLOCK_ROW_COUNT) * ROW_LENGTH;
+    if (offset === 0) blocks.push(new Float64Array(BLOCK_ROW_COUNT * ROW_LENGTH));
+    const block = blocks[blocks.length - 1];
+    block[offset++] = quake.updated;
+    block[offset++] = quake.lat;
+    block[offset++] = quake.lon;
+    block[offset++] = quake.depthKm ?? NaN;
+    block[offset++] = encodeMagnitude(quake.mag);
+    block[offset++] = dictionaries.id.encodeValue(text.id);
+    block[offset++] = dictionaries.aliases.encodeValue(text.aliases);
+    block[offset++] = dictionaries.placeOffset.encodeValue(text.placeOffset);
+    block[offset++] = dictionaries.placeName.encodeValue(text.placeName);
+    block[offset++] = dictionaries.urlTemplate.encodeValue(text.urlTemplate);
+    block[offset++] = dictionaries.magType.encodeValue(text.magType);
+    block[offset++] = dictionaries.type.encodeValue(text.type);
+    block[offset] = dictionaries.status.encodeValue(text.status);
     times = ensureCapacity(times, count + 1, Float64Array);
     times[count++] = quake.time;
   }
 
+  function copyRows(rowIndexes: Uint32Array, catalog: QuakeCatalog): SlicedTask<void> {
+    const { text } = catalog;
+    function copySlice(start: number, end: number): void {
+      for (let index = start; index < end; index++) {
+        const rowIndex = rowIndexes[index];
+        const block = blocks[Math.floor(rowIndex / BLOCK_ROW_COUNT)];
+        let offset = (rowIndex % BLOCK_ROW_COUNT) * ROW_LENGTH;
+        catalog.times[index] = times[rowIndex];
+        catalog.updatedTimes[index] = block[offset++];
+        catalog.lats[index] = block[offset++];
+        catalog.lons[index] = block[offset++];
+        catalog.depthsKm[index] = block[offset++];
+        catalog.magnitudes[index] = block[offset++];
+        text.id.codes[index] = block[offset++];
+        text.aliases.codes[index] = block[offset++];
+        text.placeOffset.codes[index] = block[offset++];
+        text.placeName.codes[index] = block[offset++];
+        text.urlTemplate.codes[index] = block[offset++];
+        text.magType.codes[index] = block[offset++];
+        text.type.codes[index] = block[offset++];
+        text.status.codes[index] = block[offset];
+      }
+    }
+    return processInSlices(count, copySlice, SLICE_ROW_COUNT);
+  }
+
   function* buildCatalog(): SlicedTask<QuakeCatalog> {
     const rowIndexes = yield* sortIndexesByValue(times.subarray(0, count));
-
-    function* fillColumn<Column extends Float64Array | Int16Array | Uint32Array>(
-      column: Column,
-      fieldOffset: number,
-    ): SlicedTask<Column> {
-      yield;
-      yield* processInSlices(count, (start, end) => {
-        for (let position = start; position < end; position++) {
-          const rowIndex = rowIndexes[position];
-          const indexInBlock = rowIndex % BLOCK_ROW_COUNT;
-          const block = blocks[(rowIndex - indexInBlock) / BLOCK_ROW_COUNT];
-          column[position] = block[indexInBlock * ROW_LENGTH + fieldOffset];
-        }
-      });
-      return column;
-    }
-
-    const sortedTimes = new Float64Array(count);
-    yield* processInSlices(count, (start, end) => {
-      for (let index = start; index < end; index++) sortedTimes[index] = times[rowIndexes[index]];
-    });
-    const text = mapTextColumns((name) => ({
-      codes: new Uint32Array(count),
-      ...dictionaries[name].getDictionary(),
-    }));
-    for (const [columnIndex, name] of TEXT_COLUMN_NAMES.entries()) {
-      yield* fillColumn(text[name].codes, OFFSETS.firstCode + columnIndex);
-    }
-    return {
+    const catalog: QuakeCatalog = {
       sourceId,
       count,
-      times: sortedTimes,
-      updatedTimes: yield* fillColumn(new Float64Array(count), OFFSETS.updated),
-      lats: yield* fillColumn(new Float64Array(count), OFFSETS.lat),
-      lons: yield* fillColumn(new Float64Array(count), OFFSETS.lon),
-      depthsKm: yield* fillColumn(new Float64Array(count), OFFSETS.depthKm),
-      magnitudes: yield* fillColumn(new Int16Array(count), OFFSETS.magnitude),
-      text,
+      times: new Float64Array(count),
+      updatedTimes: new Float64Array(count),
+      lats: new Float64Array(count),
+      lons: new Float64Array(count),
+      depthsKm: new Float64Array(count),
+      magnitudes: new Int16Array(count),
+      text: mapTextColumns((name) => ({
+        codes: new Uint32Array(count),
+        ...dictionaries[name].getDictionary(),
+      })),
     };
+    yield;
+    yield* copyRows(rowIndexes, catalog);
+    return catalog;
   }
 
   return { hasId: dictionaries.id.hasValue, addQuake, buildCatalog };

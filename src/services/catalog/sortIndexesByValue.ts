@@ -28,15 +28,24 @@ function mergeRuns(
 }
 
 /**
- * Returns the indexes of `values` by ascending value. It is a stable bottom-up merge sort, because
- * the built-in sort cannot yield.
+ * Returns the indexes of `values` by ascending value. It is a bottom-up merge sort, because the
+ * built-in sort cannot yield. Input that is ordered either way, as from USGS, takes one pass.
  */
 export function* sortIndexesByValue(values: Float64Array): SlicedTask<Uint32Array> {
   let indexes = new Uint32Array(values.length);
-  let mergedIndexes = new Uint32Array(values.length);
+  let hasIncrease = false;
+  let hasDecrease = false;
   yield* processInSlices(values.length, (start, end) => {
-    for (let index = start; index < end; index++) indexes[index] = index;
+    for (let index = Math.max(start, 1); index < end; index++) {
+      indexes[index] = index;
+      hasIncrease ||= values[index] > values[index - 1];
+      hasDecrease ||= values[index] < values[index - 1];
+    }
   });
+  if (!hasDecrease) return indexes;
+  if (!hasIncrease) return indexes.reverse();
+
+  let mergedIndexes = new Uint32Array(values.length);
   for (let runLength = 1; runLength < values.length; runLength *= 2) {
     yield* mergeRuns(values, indexes, mergedIndexes, runLength);
     [indexes, mergedIndexes] = [mergedIndexes, indexes];

@@ -11,7 +11,7 @@ export const MAX_FILE_MEGABYTES = 200;
 
 /** Binary megabytes, so that a file that any file manager lists as 200 MB is accepted. */
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
 const EXTENSION_PATTERN = /\.(geo)?json$/i;
 
 export interface ImportReport extends ValidationReport {
