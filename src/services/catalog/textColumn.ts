@@ -2,9 +2,12 @@ import type { TextColumn, TextColumnName } from '../../types/catalog';
 import { ensureCapacity } from './ensureCapacity';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+/** The values of a small dictionary repeat across rows, so each is decoded once. */
+const MAX_CACHED_DICTIONARY_SIZE = 10_000;
 
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
+const valueCache = new WeakMap<TextColumn, (string | undefined)[]>();
 
 interface DictionaryBuilder {
   hasValue(value: string): boolean;
@@ -56,12 +59,24 @@ export function mapTextColumns<Value>(
 
 export const TEXT_COLUMN_NAMES = Object.values(mapTextColumns((columnName) => columnName));
 
-function decodeValue({ offsets, bytes }: TextColumn, code: number): string {
+export function getDictionarySize({ offsets }: TextColumn): number {
+  return offsets.length - 1;
+}
+
+export function decodeValue({ offsets, bytes }: TextColumn, code: number): string {
   return textDecoder.decode(bytes.subarray(offsets[code], offsets[code + 1]));
 }
 
 export function getRowText(column: TextColumn, rowIndex: number): string {
-  return decodeValue(column, column.codes[rowIndex]);
+  const code = column.codes[rowIndex];
+  const dictionarySize = getDictionarySize(column);
+  if (dictionarySize > MAX_CACHED_DICTIONARY_SIZE) return decodeValue(column, code);
+  let values = valueCache.get(column);
+  if (!values) {
+    values = new Array<string | undefined>(dictionarySize);
+    valueCache.set(column, values);
+  }
+  return (values[code] ??= decodeValue(column, code));
 }
 
 /** Returns the dictionary of `column`, indexed by code. */
