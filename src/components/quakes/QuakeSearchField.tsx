@@ -1,6 +1,7 @@
 import { useSetAtom } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
 import { filterAtom } from '../../hooks/atoms/sourceAtoms';
+import { useIsSearchReady } from '../../hooks/useIsSearchReady';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { SearchField } from '../ui/SearchField';
 
@@ -10,16 +11,17 @@ const DEBOUNCE_MS = 200;
 export function QuakeSearchField(): ReactElement {
   const { query } = useVisibleAtomValue(filterAtom);
   const changeFilter = useSetAtom(filterAtom);
+  const isSearchReady = useIsSearchReady();
   const [pendingQuery, setPendingQuery] = useState<string | null>(null);
 
   useEffect(() => {
-    if (pendingQuery === null) return;
+    if (pendingQuery === null || !isSearchReady) return;
     const timer = setTimeout(() => {
       changeFilter({ query: pendingQuery });
       setPendingQuery(null);
     }, DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [pendingQuery, changeFilter]);
+  }, [pendingQuery, isSearchReady, changeFilter]);
 
   return (
     <SearchField

@@ -1,22 +1,15 @@
 import type { TextColumn } from '../../types/catalog';
-import { formatPlaceName } from '../formatting/formatPlaceName';
-import { normalizeSearchText } from '../formatting/normalizeSearchText';
-import { decodeDictionary } from './textColumn';
+import { runTaskSynchronously } from '../scheduling/slicedTasks';
+import { indexPlaceNames } from './indexPlaceNames';
 
-const searchTextCache = new WeakMap<TextColumn, string[]>();
-
-function getSearchTexts(placeNames: TextColumn): string[] {
-  const cachedTexts = searchTextCache.get(placeNames);
-  if (cachedTexts) return cachedTexts;
-  // The displayed spelling makes `P?hala` match "pahala".
-  const searchTexts = decodeDictionary(placeNames).map((name) =>
-    normalizeSearchText(name.includes('?') ? `${name} ${formatPlaceName(name)}` : name),
-  );
-  searchTextCache.set(placeNames, searchTexts);
-  return searchTexts;
-}
-
-/** Returns, for each dictionary code of `placeNames`, whether its name contains every term. */
-export function matchPlaceNames(placeNames: TextColumn, placeTerms: string[]): boolean[] {
-  return getSearchTexts(placeNames).map((text) => placeTerms.every((term) => text.includes(term)));
+/** Returns, for each dictionary code of `placeNames`, 1 if its name contains every term, else 0. */
+export function matchPlaceNames(placeNames: TextColumn, placeTerms: string[]): Uint8Array {
+  const searchTexts = runTaskSynchronously(indexPlaceNames(placeNames));
+  const matches = new Uint8Array(searchTexts.length).fill(1);
+  for (const term of placeTerms) {
+    for (let code = 0, end = searchTexts.length; code < end; code++) {
+      if (matches[code] === 1 && !searchTexts[code].includes(term)) matches[code] = 0;
+    }
+  }
+  return matches;
 }
