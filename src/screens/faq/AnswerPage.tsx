@@ -14,12 +14,12 @@ import type { FaqEntry } from '../../types/faq';
 import { getCategoryIcon } from './faqIcons';
 import { QuestionList } from './QuestionList';
 import { useFaqIndex } from './useFaqIndex';
-import { useOpenFaqPage } from './useOpenFaqPage';
+import { useFaqNavigation } from './useFaqNavigation';
 
 const RELATED_SKELETON_HEIGHT = 250;
 
 export function AnswerPage({ entry }: { entry: FaqEntry }): ReactElement {
-  const openPage = useOpenFaqPage();
+  const { openPage } = useFaqNavigation();
   const index = useFaqIndex();
   const relatedEntries = useMemo(() => index && findRelatedEntries(index, entry), [index, entry]);
   const category = findFaqCategory(entry.category);

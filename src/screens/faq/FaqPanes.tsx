@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { FAQ_CATEGORIES } from '../../services/faq/faqCategories';
 import type { FaqPageReference } from '../../types/faq';
 import { FaqPage } from './FaqPage';
-import { DetailPaneContext } from './useOpenFaqPage';
+import { DetailPaneContext } from './useFaqNavigation';
 
 const INITIAL_PAGE: FaqPageReference = { kind: 'category', id: FAQ_CATEGORIES[0].id };
 const MIN_LIST_WIDTH = 300;
@@ -20,12 +20,14 @@ export function FaqPanes({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.panes}>
       <View style={[styles.listPane, { borderColor: colors.border }]}>
-        <DetailPaneContext value={(nextPage) => setPageStack([nextPage])}>
+        <DetailPaneContext value={{ page, openPage: (nextPage) => setPageStack([nextPage]) }}>
           {children}
         </DetailPaneContext>
       </View>
       <View style={styles.detailPane}>
-        <DetailPaneContext value={(nextPage) => setPageStack([nextPage, ...pageStack])}>
+        <DetailPaneContext
+          value={{ page, openPage: (nextPage) => setPageStack([nextPage, ...pageStack]) }}
+        >
           <ScrollContent key={`${page.kind}/${page.id}`}>
             {previousPages.length > 0 && (
               <Pill

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import type { FaqEntry } from '../../types/faq';
-import { useOpenFaqPage } from './useOpenFaqPage';
+import { useFaqNavigation } from './useFaqNavigation';
 
 export function QuestionList({ entries }: { entries: FaqEntry[] }): ReactElement {
-  const openPage = useOpenFaqPage();
+  const { openPage } = useFaqNavigation();
   return (
     <ListGroup>
       {entries.map(({ id, question }) => (

@@ -31,7 +31,7 @@ export function SafetyGuidePage({ guide }: { guide: SafetyGuide }): ReactElement
       <ListGroup>
         {guide.steps.map(({ title, text }, stepIndex) => (
           <View key={title} accessible style={styles.step}>
-            <AppText preset="metric" color="data">
+            <AppText preset="metric" color="data" style={styles.stepNumber}>
               {stepIndex + 1}
             </AppText>
             <View style={styles.stepText}>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
   hazard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   step: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+  stepNumber: { minWidth: 18 },
   stepText: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
@@ -7,31 +7,42 @@ import { useTheme } from '../../hooks/useTheme';
 import { SAFETY_GUIDES } from '../../services/faq/safetyGuides';
 import { applyOpacity } from '../../styles/applyOpacity';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../styles/tokens';
+import type { SafetyGuide } from '../../types/faq';
 import { HAZARD_ICONS } from './faqIcons';
-import { useOpenFaqPage } from './useOpenFaqPage';
+import { useFaqNavigation } from './useFaqNavigation';
 
-export function SafetyGuideTiles(): ReactElement {
+function SafetyGuideTile({ guide }: { guide: SafetyGuide }): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const openPage = useOpenFaqPage();
-  const flexBasis = fontScale > MAX_CONTROL_FONT_SCALE ? '100%' : '40%';
+  const { openPage, isPageOpen } = useFaqNavigation();
+  const page = { kind: 'guide', id: guide.id } as const;
+  const tileStyle: ViewStyle = {
+    flexBasis: fontScale > MAX_CONTROL_FONT_SCALE ? '100%' : '40%',
+    backgroundColor: applyOpacity(colors.data, 0.12),
+    borderColor: isPageOpen(page) ? colors.data : colors.background,
+  };
+  return (
+    <Touchable
+      label={`${guide.title}: ${guide.headline}`}
+      onPress={() => openPage(page)}
+      style={[styles.tile, tileStyle]}
+    >
+      <Icon icon={HAZARD_ICONS[guide.id]} color="data" size="lg" />
+      <View>
+        <AppText preset="bodyStrong">{guide.title}</AppText>
+        <AppText preset="footnote" color="textSecondary">
+          {guide.headline}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+export function SafetyGuideTiles(): ReactElement {
   return (
     <View style={styles.grid}>
-      {SAFETY_GUIDES.map(({ id, title, headline }) => (
-        <Touchable
-          key={id}
-          label={`${title}: ${headline}`}
-          onPress={() => openPage({ kind: 'guide', id })}
-          style={[styles.tile, { flexBasis, backgroundColor: applyOpacity(colors.data, 0.12) }]}
-        >
-          <Icon icon={HAZARD_ICONS[id]} color="data" size="lg" />
-          <View>
-            <AppText preset="bodyStrong">{title}</AppText>
-            <AppText preset="footnote" color="textSecondary">
-              {headline}
-            </AppText>
-          </View>
-        </Touchable>
+      {SAFETY_GUIDES.map((guide) => (
+        <SafetyGuideTile key={guide.id} guide={guide} />
       ))}
     </View>
   );
@@ -44,6 +55,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.sm,
     padding: SPACING.lg,
+    paddingRight: SPACING.sm,
     borderRadius: RADII.card,
+    borderWidth: 1,
   },
 });

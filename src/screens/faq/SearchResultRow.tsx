@@ -8,7 +8,7 @@ import { highlightResult } from '../../services/faq/highlightResult';
 import { applyOpacity } from '../../styles/applyOpacity';
 import { RADII, SPACING } from '../../styles/tokens';
 import type { FaqSearchResult, TextSegment } from '../../types/faq';
-import { useOpenFaqPage } from './useOpenFaqPage';
+import { useFaqNavigation } from './useFaqNavigation';
 
 function HighlightedText({ segments }: { segments: TextSegment[] }): ReactElement[] {
   const { colors } = useTheme();
@@ -22,14 +22,16 @@ function HighlightedText({ segments }: { segments: TextSegment[] }): ReactElemen
 
 export function SearchResultRow({ result }: { result: FaqSearchResult }): ReactElement {
   const { colors } = useTheme();
-  const openPage = useOpenFaqPage();
+  const { openPage, isPageOpen } = useFaqNavigation();
   const { entry } = result;
+  const page = { kind: 'answer', id: String(entry.id) } as const;
+  const borderColor = isPageOpen(page) ? colors.accent : colors.surface;
   const { question, excerpt } = highlightResult(result);
   return (
     <Touchable
       label={entry.question}
-      onPress={() => openPage({ kind: 'answer', id: String(entry.id) })}
-      style={[styles.row, { backgroundColor: colors.surface }]}
+      onPress={() => openPage(page)}
+      style={[styles.row, { backgroundColor: colors.surface, borderColor }]}
     >
       <AppText preset="footnote" color="textTertiary">
         {findFaqCategory(entry.category)?.title}
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
+    borderWidth: 1,
   },
 });

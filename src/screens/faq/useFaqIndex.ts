@@ -1,10 +1,10 @@
 import { atom, useAtomValue } from 'jotai';
 import { unwrap } from 'jotai/utils';
 import { buildFaqIndex, type FaqIndex } from '../../services/faq/buildFaqIndex';
-import { FAQ_ENTRIES } from '../../services/faq/faqCategories';
+import { FAQ_CATEGORIES } from '../../services/faq/faqCategories';
 import { runTaskInSlices } from '../../services/scheduling/slicedTasks';
 
-const faqIndexAtom = unwrap(atom(() => runTaskInSlices(buildFaqIndex(FAQ_ENTRIES))));
+const faqIndexAtom = unwrap(atom(() => runTaskInSlices(buildFaqIndex(FAQ_CATEGORIES))));
 
 /** Starts building the index on first use, and returns undefined until it is complete. */
 export function useFaqIndex(): FaqIndex | undefined {

@@ -14,7 +14,7 @@ import { applyOpacity } from '../../styles/applyOpacity';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../styles/tokens';
 import type { Eruption, EruptionDating } from '../../types/eruption';
 
-const YEAR_COLUMN_WIDTH = 48;
+const YEAR_COLUMN_WIDTH = 52;
 
 function YearColumn({ dating }: { dating: EruptionDating }): ReactElement {
   const { colors } = useTheme();
@@ -40,7 +40,7 @@ export function EruptionRow({ eruption }: { eruption: Eruption }): ReactElement 
   const { units } = useSettings();
   const size = formatEruptionSize(eruption, units);
   const status = formatEruptionStatus(eruption);
-  const statusColor = eruption.isUncertain ? 'textSecondary' : 'warning';
+  const statusColor = eruption.dating.kind === 'ongoing' ? 'warning' : 'textSecondary';
   return (
     <View style={styles.row}>
       <YearColumn dating={eruption.dating} />
@@ -72,7 +72,7 @@ export function EruptionRow({ eruption }: { eruption: Eruption }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.xs },
   yearColumn: { alignItems: 'center', paddingTop: SPACING.sm },
   line: { flex: 1, width: 2, marginTop: SPACING.sm, borderRadius: 1 },
   card: { flex: 1, gap: 2, paddingVertical: SPACING.md, marginBottom: SPACING.md },

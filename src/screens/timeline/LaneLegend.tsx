@@ -6,7 +6,7 @@ import type { EruptionMark } from '../../services/eruptions/plotEruptionLanes';
 import { SPACING } from '../../styles/tokens';
 import { getMarkShape, LANE_HEIGHT, LaneMark, type MarkShape } from './LaneMark';
 
-const SWATCH_WIDTHS: Record<MarkShape, number> = { duration: 4, uncertain: 8, errorInterval: 20 };
+const SWATCH_WIDTHS: Record<MarkShape, number> = { duration: 4, uncertain: 4, errorInterval: 20 };
 
 interface LegendItemProps {
   label: string;

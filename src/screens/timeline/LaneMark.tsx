@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Circle, Rect } from 'react-native-svg';
+import { Circle, Line, Rect } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import type { Eruption } from '../../types/eruption';
 
 export const LANE_HEIGHT = 16;
 const DOT_RADIUS = 3;
+const DASHED_STROKE = { strokeWidth: 1.5, strokeDasharray: '2.5 2' };
 
 export type MarkShape = 'duration' | 'uncertain' | 'errorInterval';
 
@@ -23,16 +24,16 @@ interface LaneMarkProps {
 export function LaneMark({ shape, x, width, isMatch }: LaneMarkProps): ReactElement {
   const { colors } = useTheme();
   const color = isMatch ? colors.data : colors.textTertiary;
-  const dot = { cx: x + width / 2, cy: LANE_HEIGHT / 2, r: DOT_RADIUS };
+  const centerX = x + width / 2;
   const bar = { x, width, height: LANE_HEIGHT, fill: color };
   if (shape === 'duration') return <Rect {...bar} opacity={isMatch ? 1 : 0.4} />;
   if (shape === 'uncertain') {
-    return <Circle {...dot} fill={colors.surface} stroke={color} strokeWidth={1.2} />;
+    return <Line x1={centerX} x2={centerX} y2={LANE_HEIGHT} stroke={color} {...DASHED_STROKE} />;
   }
   return (
     <>
       <Rect {...bar} opacity={0.25} />
-      <Circle {...dot} fill={color} />
+      <Circle cx={centerX} cy={LANE_HEIGHT / 2} r={DOT_RADIUS} fill={color} />
     </>
   );
 }

@@ -26,16 +26,17 @@ function formatDateRange(start: PartialDate, end: PartialDate | null): string {
 /** Examples: `May 3 to Sep 5, 2018`, `About Nov 1790, end unknown`. */
 export function formatEruptionDates(dating: EruptionDating): string {
   if (dating.kind === 'radiocarbon') {
-    return `${dating.yearBce} BCE ± ${dating.errorYears} years (radiocarbon)`;
+    return `${dating.yearBce} BCE ± ${dating.errorYears} years`;
   }
   if (dating.kind === 'ongoing') return `Since ${formatPartialDate(dating.start)}`;
   const text = formatDateRange(dating.start, dating.end);
   return text[0].toUpperCase() + text.slice(1);
 }
 
-/** Returns null for a confirmed eruption that has ended. */
+/** Returns null for a confirmed eruption with calendar dates that has ended. */
 export function formatEruptionStatus({ dating, isUncertain }: Eruption): string | null {
   if (dating.kind === 'ongoing') return `Ongoing as of ${formatPartialDate(dating.asOf)}`;
+  if (dating.kind === 'radiocarbon') return 'Uncalibrated radiocarbon date';
   return isUncertain ? 'Uncertain eruption' : null;
 }
 

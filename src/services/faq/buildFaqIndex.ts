@@ -1,18 +1,20 @@
 import MiniSearch from 'minisearch';
-import type { FaqEntry } from '../../types/faq';
+import type { FaqCategory, FaqEntry } from '../../types/faq';
 import type { SlicedTask } from '../../types/slicedTask';
 import { normalizeSearchText } from '../formatting/normalizeSearchText';
 import { extractAllTerms, extractKeyTerms } from './searchTerms';
 
-interface FaqDocument {
+export interface FaqDocument {
   entry: FaqEntry;
+  indexInCategory: number;
+  categoryTerms: string[];
   normalizedQuestion: string;
   /** Includes stop words, which distinguish "When did..." from "Where did...". */
   questionTerms: Set<string>;
 }
 
 export interface FaqIndex {
-  /** Its document ids are indexes into `documents`. Its queries are terms, not text. */
+  /** Its document ids are indexes into `documents`. Its fields and queries are joined terms. */
   miniSearch: MiniSearch;
   documents: FaqDocument[];
   /** Every indexed term, sorted. */
@@ -20,28 +22,34 @@ export interface FaqIndex {
 }
 
 /** Yields after each entry. */
-export function* buildFaqIndex(entries: FaqEntry[]): SlicedTask<FaqIndex> {
+export function* buildFaqIndex(categories: FaqCategory[]): SlicedTask<FaqIndex> {
   const documents: FaqDocument[] = [];
   const terms = new Set<string>();
   const miniSearch = new MiniSearch({
     fields: ['question', 'answer'],
     tokenize: (joinedTerms) => joinedTerms.split(' '),
   });
-  for (const entry of entries) {
-    const question = extractKeyTerms(entry.question);
-    const answer = extractKeyTerms(entry.answer);
-    for (const term of [...question, ...answer]) terms.add(term);
-    miniSearch.add({
-      id: documents.length,
-      question: question.join(' '),
-      answer: answer.join(' '),
-    });
-    documents.push({
-      entry,
-      normalizedQuestion: normalizeSearchText(entry.question),
-      questionTerms: new Set(extractAllTerms(entry.question)),
-    });
-    yield;
+
+  for (const { title, entries } of categories) {
+    const categoryTerms = extractKeyTerms(title);
+    for (const [indexInCategory, entry] of entries.entries()) {
+      const questionKeyTerms = extractKeyTerms(entry.question);
+      const answerKeyTerms = extractKeyTerms(entry.answer);
+      for (const term of [...questionKeyTerms, ...answerKeyTerms]) terms.add(term);
+      miniSearch.add({
+        id: documents.length,
+        question: questionKeyTerms.join(' '),
+        answer: answerKeyTerms.join(' '),
+      });
+      documents.push({
+        entry,
+        indexInCategory,
+        categoryTerms,
+        normalizedQuestion: normalizeSearchText(entry.question),
+        questionTerms: new Set(extractAllTerms(entry.question)),
+      });
+      yield;
+    }
   }
   return { miniSearch, documents, vocabulary: [...terms].sort() };
 }
