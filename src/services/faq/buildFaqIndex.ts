@@ -1,7 +1,9 @@
 import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 import type { FaqCategory, FaqEntry } from '../../types/faq';
 import type { SlicedTask } from '../../types/slicedTask';
 import { normalizeSearchText } from '../formatting/normalizeSearchText';
+import type { Vocabulary } from './resolveTerm';
 import { extractAllTerms, extractKeyTerms } from './searchTerms';
 
 export interface FaqDocument {
@@ -17,14 +19,13 @@ export interface FaqIndex {
   /** Its document ids are indexes into `documents`. Its fields and queries are joined terms. */
   miniSearch: MiniSearch;
   documents: FaqDocument[];
-  /** Every indexed term, sorted. */
-  vocabulary: string[];
+  vocabulary: Vocabulary;
 }
 
 /** Yields after each entry. */
 export function* buildFaqIndex(categories: FaqCategory[]): SlicedTask<FaqIndex> {
   const documents: FaqDocument[] = [];
-  const terms = new Set<string>();
+  const vocabulary: Vocabulary = new SearchableMap();
   const miniSearch = new MiniSearch({
     fields: ['question', 'answer'],
     tokenize: (joinedTerms) => joinedTerms.split(' '),
@@ -35,7 +36,9 @@ export function* buildFaqIndex(categories: FaqCategory[]): SlicedTask<FaqIndex> 
     for (const [indexInCategory, entry] of entries.entries()) {
       const questionKeyTerms = extractKeyTerms(entry.question);
       const answerKeyTerms = extractKeyTerms(entry.answer);
-      for (const term of [...questionKeyTerms, ...answerKeyTerms]) terms.add(term);
+      for (const term of new Set([...questionKeyTerms, ...answerKeyTerms])) {
+        vocabulary.update(term, (entryCount = 0) => entryCount + 1);
+      }
       miniSearch.add({
         id: documents.length,
         question: questionKeyTerms.join(' '),
@@ -51,5 +54,5 @@ export function* buildFaqIndex(categories: FaqCategory[]): SlicedTask<FaqIndex> 
       yield;
     }
   }
-  return { miniSearch, documents, vocabulary: [...terms].sort() };
+  return { miniSearch, documents, vocabulary };
 }

@@ -1,9 +1,8 @@
-import { bisectLeft } from 'd3-array';
-import type { Query } from 'minisearch';
 import type { FaqSearchResult } from '../../types/faq';
 import { normalizeSearchText } from '../formatting/normalizeSearchText';
 import type { FaqIndex } from './buildFaqIndex';
 import { computeRankingBoost } from './computeRankingBoost';
+import { resolveTerm } from './resolveTerm';
 import { findSynonymTerms } from './searchSynonyms';
 import { extractAllTerms, extractCompoundTerms, extractKeyTerms } from './searchTerms';
 
@@ -13,39 +12,23 @@ const CANDIDATE_COUNT = 100;
 /** Results that score below this fraction of the best one are dropped. */
 const MIN_RELATIVE_SCORE = 0.05;
 const QUESTION_BOOST = 2.5;
-const MIN_PREFIX_LENGTH = 2;
-const MIN_FUZZY_LENGTH = 4;
-/** Edits per character. A transposition, as in "tsunmai", counts as two edits. */
-const FUZZINESS = 0.3;
-const MAX_EDIT_DISTANCE = 2;
 
-/** Returns the first term of `vocabulary` that does not sort before `term`. */
-function findNextTerm(vocabulary: string[], term: string): string | undefined {
-  return vocabulary[bisectLeft(vocabulary, term)];
-}
-
-/** Matches `term` exactly if it is indexed, else as a prefix, and as a typo only if both fail. */
-function createTermQuery(term: string, vocabulary: string[]): Query {
-  const nextTerm = findNextTerm(vocabulary, term);
-  if (nextTerm === term) return term;
-  if (nextTerm?.startsWith(term)) {
-    return { queries: [term], prefix: term.length >= MIN_PREFIX_LENGTH };
-  }
-  // A year that differs by one digit is another year, not a typo.
-  if (term.length < MIN_FUZZY_LENGTH || /\d/.test(term)) return term;
-  return { queries: [term], fuzzy: FUZZINESS, maxFuzzy: MAX_EDIT_DISTANCE };
+/** Returns the indexed terms that `query` stands for. */
+function resolveQuery({ vocabulary }: FaqIndex, query: string): string[] {
+  const terms = [
+    ...extractKeyTerms(query).flatMap((term) => resolveTerm(term, vocabulary)),
+    ...extractCompoundTerms(query).filter((term) => vocabulary.has(term)),
+  ];
+  // A synonym can be a phrase with stop words, or a word that was incomplete or misspelled.
+  const synonymTerms = [extractAllTerms(query), terms].flatMap(findSynonymTerms);
+  return [...new Set([...terms, ...synonymTerms])];
 }
 
 function rankByRelevance(index: FaqIndex, query: string): FaqSearchResult[] {
-  const compoundTerms = extractCompoundTerms(query).filter(
-    (term) => findNextTerm(index.vocabulary, term) === term,
-  );
-  const impliedTerms = [...compoundTerms, ...findSynonymTerms(query)];
-  const keyTerms = [...new Set([...extractKeyTerms(query), ...impliedTerms])];
-  const allTerms = [...new Set([...extractAllTerms(query), ...impliedTerms])];
-  const queries = keyTerms.map((term) => createTermQuery(term, index.vocabulary));
+  const indexedTerms = resolveQuery(index, query);
+  const allTerms = [...new Set([...extractAllTerms(query), ...indexedTerms])];
   const results = index.miniSearch
-    .search({ queries }, { boost: { question: QUESTION_BOOST } })
+    .search({ queries: indexedTerms }, { boost: { question: QUESTION_BOOST } })
     .slice(0, CANDIDATE_COUNT)
     .map(({ id, score, terms }) => ({
       entry: index.documents[id].entry,

@@ -43,19 +43,21 @@ const SYNONYMS: Record<string, string[]> = {
   visit: ['vacation', 'trip'],
 };
 
-const SYNONYM_RULES = Object.entries(SYNONYMS).flatMap(([wording, phrases]) =>
-  phrases.map((phrase) => ({ phrase: joinTerms(phrase), terms: extractKeyTerms(wording) })),
-);
-
-/** The outer spaces make a substring test match whole words only. */
-function joinTerms(text: string): string {
-  return ` ${extractAllTerms(text).join(' ')} `;
+/** The outer spaces make a substring test match whole terms only. */
+function joinTerms(terms: string[]): string {
+  return ` ${terms.join(' ')} `;
 }
 
-/** Returns the terms of the FAQ's wording for each synonym in `query`. */
-export function findSynonymTerms(query: string): string[] {
-  const queryText = joinTerms(query);
-  return SYNONYM_RULES.filter(({ phrase }) => queryText.includes(phrase)).flatMap(
-    ({ terms }) => terms,
-  );
+const SYNONYM_RULES = Object.entries(SYNONYMS).flatMap(([wording, phrases]) =>
+  phrases.map((phrase) => ({
+    phrase: joinTerms(extractAllTerms(phrase)),
+    terms: extractKeyTerms(wording),
+  })),
+);
+
+/** Returns the terms of the FAQ's wording for each synonym in `queryTerms`. */
+export function findSynonymTerms(queryTerms: string[]): string[] {
+  const queryText = joinTerms(queryTerms);
+  const rules = SYNONYM_RULES.filter(({ phrase }) => queryText.includes(phrase));
+  return rules.flatMap(({ terms }) => terms);
 }
