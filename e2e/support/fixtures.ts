@@ -9,7 +9,9 @@ export const test = baseTest.extend<{ consoleCheck: void }>({
       page.on('console', (message) => {
         // Chromium itself logs each failed request, which the offline tests cause on purpose.
         const isRequestLog = message.text().startsWith('Failed to load resource');
-        if (['error', 'warning'].includes(message.type()) && !isRequestLog) {
+        // Without a GPU, Chromium composites a WebGL canvas by reading it back, and logs that.
+        const isDriverLog = message.text().includes('GPU stall due to ReadPixels');
+        if (['error', 'warning'].includes(message.type()) && !isRequestLog && !isDriverLog) {
           messages.push(message.text());
         }
       });
