@@ -1,4 +1,9 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+// The preset's window is 750 x 1334 dp, which selects the large screen layouts.
+const phoneWindow = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phoneWindow, screen: phoneWindow });
 
 // The test renderer has no layout engine, so every measured view gets one phone-sized frame.
 const mockFrame = { x: 0, y: 0, width: 390, height: 600 };
