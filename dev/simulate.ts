@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { fetchResponse } from '../src/services/http/fetchResponse';
 import { DEFAULT_APP_PORT, getDevUrls } from './devUrls';
 
-const SCENARIOS = ['quake', 'swarm', 'tilt', 'lava', 'fountain'];
+const SCENARIOS = ['quake', 'swarm', 'tilt', 'lava', 'fountain', 'pause'];
 const USAGE = `Usage: npm run simulate -- ${SCENARIOS.join('|')} [--mag MAGNITUDE] [--port APP_PORT]`;
 
 async function runSimulation(): Promise<string> {

@@ -9,6 +9,8 @@ export type AlertSource = 'quakes' | 'tilt' | 'notices';
 export interface TrackedSwarm extends Swarm {
   /** The earliest time at which the group can have qualified as a swarm. */
   onsetTime: number;
+  /** `quakeIds` at the first detection. They identify the swarm after they have left its window. */
+  initialQuakeIds: string[];
 }
 
 export interface SwarmTracking {

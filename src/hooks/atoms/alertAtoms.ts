@@ -7,6 +7,7 @@ import {
 } from '../../services/alerts/monitoring/monitoringRecords';
 import { alertRulesRecord } from '../../services/alerts/rules/alertRulesRecord';
 import { createRecordAtom } from './createRecordAtom';
+import { isOnlineAtom } from './deviceAtoms';
 
 const registrationAtom = createRecordAtom(registrationRecord);
 const logEntriesAtom = createRecordAtom(alertLogRecord);
@@ -23,7 +24,12 @@ export const hasAlertCheckFailedAtom = atom(false);
 export const monitoringStateAtom = atom((get) =>
   get(hasAlertCheckFailedAtom)
     ? 'failed'
-    : getMonitoringState(get(alertRulesAtom), get(registrationAtom), get(lastAlertCheckAtom)),
+    : getMonitoringState(
+        get(alertRulesAtom),
+        get(registrationAtom),
+        get(lastAlertCheckAtom),
+        get(isOnlineAtom),
+      ),
 );
 
 const checkRequestCountAtom = atom(0);

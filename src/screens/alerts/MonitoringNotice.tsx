@@ -19,10 +19,15 @@ const RETRYABLE_NOTICES = {
     title: 'Our server can’t alert you right now',
     message: 'This device is checking instead, so alerts can be late while the app is closed.',
   },
+  offline: {
+    icon: CloudOff,
+    title: 'You’re offline',
+    message: 'Alerts resume when this device reconnects.',
+  },
   stale: {
     icon: CloudOff,
     title: 'Can’t get current data',
-    message: 'You may be offline, or USGS may be delayed. Alerts resume on their own.',
+    message: 'USGS data is delayed or out of reach. Alerts resume on their own.',
   },
   failed: {
     icon: TriangleAlert,

@@ -17,6 +17,7 @@ const STATUSES: Record<MonitoringState, { text: string; color: ColorName }> = {
   unconfirmed: { text: 'Not synced', color: 'warning' },
   localOnly: { text: 'On this device', color: 'warning' },
   denied: { text: 'Logging only', color: 'warning' },
+  offline: { text: 'Offline', color: 'warning' },
   stale: { text: 'Paused', color: 'warning' },
   failed: { text: 'Check failed', color: 'danger' },
 };

@@ -7,7 +7,7 @@ export function getSubjectIds(trigger: AlertTrigger): string[] {
       return trigger.quake.ids;
     // A swarm's own id depends on when it was first detected, so the two sides can differ on it.
     case 'swarm':
-      return [...trigger.swarm.quakeIds].reverse();
+      return [...new Set([...trigger.swarm.initialQuakeIds, ...trigger.swarm.quakeIds].reverse())];
     case 'tilt':
       return ['summit'];
     case 'notice':

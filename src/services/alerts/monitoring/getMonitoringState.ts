@@ -7,6 +7,7 @@ export type MonitoringState =
   /** The check itself rejected. */
   | 'failed'
   | 'denied'
+  | 'offline'
   /** Neither side has current data for any rule. */
   | 'stale'
   /** The server has yet to answer a change. */
@@ -21,6 +22,7 @@ export function getMonitoringState(
   rules: AlertRule[],
   registration: Registration | null,
   { isPermissionDenied, hasSyncFailed, localSources, staleSources }: CheckResult,
+  isOnline: boolean,
 ): MonitoringState {
   const sources = listRuleSources(rules.filter(({ enabled }) => enabled));
   if (sources.length === 0 && registration === null) return 'off';
@@ -28,6 +30,7 @@ export function getMonitoringState(
   if (sources.length === 0 || !registration?.isConfirmed) {
     return hasSyncFailed ? 'unconfirmed' : 'pending';
   }
+  if (!isOnline) return 'offline';
   if (sources.every((source) => staleSources.includes(source))) return 'stale';
   return localSources.length > 0 ? 'localOnly' : 'active';
 }

@@ -56,6 +56,7 @@ const trackedSwarmSchema = z.object({
   medianDepthKm: z.number().nullable(),
   quakeIds: z.array(z.string()),
   onsetTime: z.number(),
+  initialQuakeIds: z.array(z.string()),
 });
 
 export const swarmTrackingRecord: RecordDefinition<SwarmTracking> = {

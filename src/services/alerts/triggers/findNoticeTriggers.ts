@@ -2,6 +2,7 @@ import { groups } from 'd3-array';
 import type { AlertTrigger } from '../../../types/alertEvent';
 import type { AlertRuleType } from '../../../types/alertRule';
 import type { AlertLevel, EruptionPhase, NoticeSummary } from '../../../types/observatory';
+import { MAX_NOTICE_COUNT_PER_VOLCANO } from '../../observatory/observatorySchemas';
 import { DAY_MS } from '../../time/durations';
 
 /** Precursory flows start and stop repeatedly, so a shorter pause does not re-arm a lava rule. */
@@ -55,8 +56,10 @@ function applyNotice(state: VolcanoState, notice: NoticeSummary): VolcanoState {
 
 function findVolcanoTriggers(notices: NoticeSummary[]): AlertTrigger[] {
   const triggers: AlertTrigger[] = [];
-  let state = INITIAL_STATE;
-  for (const notice of notices) {
+  // What preceded a truncated history is unknown, so its first notice is no transition.
+  const startIndex = notices.length >= MAX_NOTICE_COUNT_PER_VOLCANO ? 1 : 0;
+  let state = notices.slice(0, startIndex).reduce(applyNotice, INITIAL_STATE);
+  for (const notice of notices.slice(startIndex)) {
     const isNewWarning = notice.alertLevel === 'warning' && state.alertLevel !== 'warning';
     const isFlowNotice = notice.type === 'activityNotice' && notice.reportsLavaFlows;
     const ruleTypes: AlertRuleType[] = [];

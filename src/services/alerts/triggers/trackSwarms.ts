@@ -13,18 +13,20 @@ export function trackSwarms(
 ): SwarmTracking {
   const hawaiiQuakes = quakes.filter((quake) => isInRegion(quake, 'hawaii'));
 
-  function findOnsetTime({ id, quakeIds }: Swarm): number {
-    const previousSwarm = previousTracking.swarms.find((swarm) => swarm.id === id);
-    if (previousSwarm) return previousSwarm.onsetTime;
+  function findOnsetTime({ quakeIds }: Swarm): number {
     const qualifyingId = quakeIds[MIN_SWARM_QUAKE_COUNT - 1];
     const qualifyingTime = hawaiiQuakes.find((quake) => quake.id === qualifyingId)?.time ?? 0;
     // A relocated or late-published quake can complete a swarm long after its origin time.
     return Math.max(qualifyingTime, previousTracking.trackedAt);
   }
 
-  const swarms = detectSwarms(hawaiiQuakes, feedTime, previousTracking.swarms);
-  return {
-    swarms: swarms.map((swarm) => ({ ...swarm, onsetTime: findOnsetTime(swarm) })),
-    trackedAt: feedTime,
-  };
+  const swarms = detectSwarms(hawaiiQuakes, feedTime, previousTracking.swarms).map((swarm) => {
+    const previousSwarm = previousTracking.swarms.find(({ id }) => id === swarm.id);
+    return {
+      ...swarm,
+      onsetTime: previousSwarm?.onsetTime ?? findOnsetTime(swarm),
+      initialQuakeIds: previousSwarm?.initialQuakeIds ?? swarm.quakeIds,
+    };
+  });
+  return { swarms, trackedAt: feedTime };
 }
