@@ -4,10 +4,11 @@ import type { Environment } from '../../server/src/config';
 import { MockGoogleOAuth } from './google/MockGoogleOAuth';
 import { MockHvo } from './hvo/MockHvo';
 import { registerHvoRoutes } from './hvo/registerHvoRoutes';
+import { MockPushServices } from './push/MockPushServices';
 import { registerFaultInjection, type ProviderFault } from './registerFaultInjection';
-import { MockFdsn } from './usgs/MockFdsn';
 import { MockAppStore } from './stores/MockAppStore';
 import { MockGooglePlay } from './stores/MockGooglePlay';
+import { MockFdsn } from './usgs/MockFdsn';
 import { MockUsgs } from './usgs/MockUsgs';
 import { registerFdsnRoutes } from './usgs/registerFdsnRoutes';
 import { registerUsgsRoutes } from './usgs/registerUsgsRoutes';
@@ -24,6 +25,7 @@ export interface MockProviders {
   googleOAuth: MockGoogleOAuth;
   appStore: MockAppStore;
   googlePlay: MockGooglePlay;
+  push: MockPushServices;
   /** Calls `listener` after each `POST /simulate/…`. */
   addSimulationListener(listener: () => Promise<void>): void;
   stopProviders(): Promise<void>;
@@ -54,6 +56,8 @@ export async function startMockProviders(
   appStore.registerRoutes(app);
   const googlePlay = new MockGooglePlay(googleOAuth);
   googlePlay.registerRoutes(app);
+  const push = new MockPushServices(googleOAuth);
+  push.registerInboxRoute(app);
 
   const url = `http://127.0.0.1:${new URL(await app.listen(address)).port}`;
   return {
@@ -65,6 +69,7 @@ export async function startMockProviders(
       FDSN_REQUEST_INTERVAL_MS: '0',
       ...appStore.createServerEnvironment(url),
       ...googlePlay.createServerEnvironment(url),
+      ...(await push.startServices(url)),
     },
     faults,
     usgs,
@@ -73,7 +78,10 @@ export async function startMockProviders(
     googleOAuth,
     appStore,
     googlePlay,
+    push,
     addSimulationListener: (listener) => simulationListeners.push(listener),
-    stopProviders: () => app.close(),
+    async stopProviders() {
+      await Promise.all([app.close(), push.stopServices()]);
+    },
   };
 }

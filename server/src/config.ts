@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { USGS_URL } from '../../src/services/http/officialLinks';
 import { FDSN_REQUEST_INTERVAL_MS } from '../../src/services/quakes/fetchFdsnPages';
 import { PURCHASE_SETTINGS } from './purchases/purchaseSettings';
+import { PUSH_SETTINGS } from './push/pushSettings';
 
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -17,6 +18,7 @@ const configSchema = z.object({
   NOAA_URL: z.url().default('https://gml.noaa.gov'),
   FDSN_REQUEST_INTERVAL_MS: z.coerce.number().min(0).default(FDSN_REQUEST_INTERVAL_MS),
   ...PURCHASE_SETTINGS,
+  ...PUSH_SETTINGS,
 });
 
 export type ServerConfig = z.infer<typeof configSchema>;

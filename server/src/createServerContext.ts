@@ -3,6 +3,8 @@ import { Pool } from 'pg';
 import { pino, type Logger } from 'pino';
 import type { ServerConfig } from './config';
 import type { Database } from './database/tables';
+import { createPushSenders } from './push/createPushSenders';
+import type { PushSenders } from './push/PushSender';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_CONNECTION_COUNT = 25;
@@ -13,6 +15,7 @@ export interface ServerContext {
   logger: Logger;
   pool: Pool;
   database: Database;
+  pushSenders: PushSenders;
 }
 
 export function createServerContext(config: ServerConfig): ServerContext {
@@ -29,7 +32,7 @@ export function createServerContext(config: ServerConfig): ServerContext {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const database: Database = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  return { config, logger, pool, database };
+  return { config, logger, pool, database, pushSenders: createPushSenders(config) };
 }
 
 export async function closeServerContext({ pool }: ServerContext): Promise<void> {

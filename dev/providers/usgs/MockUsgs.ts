@@ -35,6 +35,10 @@ export class MockUsgs {
     this.addedQuakes = [...this.addedQuakes.filter(({ id }) => !replacedIds.has(id)), ...quakes];
   }
 
+  clearAddedQuakes(): void {
+    this.addedQuakes = [];
+  }
+
   /** Returns the quakes of at least the last `durationMs`. */
   listQuakes(now: number, durationMs = 30 * DAY_MS): Quake[] {
     if (!this.hasBackgroundQuakes) return this.addedQuakes;

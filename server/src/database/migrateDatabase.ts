@@ -1,6 +1,7 @@
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { Migrator, type Migration } from 'kysely';
 import type { ServerContext } from '../createServerContext';
+import { createAlertTables } from './migrations/createAlertTables';
 import { createCatalogTables } from './migrations/createCatalogTables';
 import { createObservatoryTables } from './migrations/createObservatoryTables';
 
@@ -8,6 +9,7 @@ import { createObservatoryTables } from './migrations/createObservatoryTables';
 const MIGRATIONS: Record<string, Migration> = {
   '001-catalog': createCatalogTables,
   '002-observatory': createObservatoryTables,
+  '003-alerts': createAlertTables,
 };
 
 /** Both migrators take a database lock, so several instances can start at once. */

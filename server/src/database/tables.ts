@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { AlertTables } from './alertTables';
 import type { CatalogTables } from './catalogRepository';
 import type { FeedbackTables } from './feedbackRepository';
 import type { ImageTables } from './imageRepository';
@@ -6,6 +7,11 @@ import type { NoticeTables } from './noticeRepository';
 import type { ProviderStateTables } from './providerStateRepository';
 
 /** Each repository declares the row types of its own tables. */
-type Tables = FeedbackTables & ImageTables & NoticeTables & ProviderStateTables & CatalogTables;
+type Tables = AlertTables &
+  FeedbackTables &
+  ImageTables &
+  NoticeTables &
+  ProviderStateTables &
+  CatalogTables;
 
 export type Database = Kysely<Tables>;

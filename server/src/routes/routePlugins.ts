@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../createServerContext';
 import { catalogRoutes } from './catalogRoutes';
+import { deviceRoutes } from './deviceRoutes';
 import { feedbackRoutes } from './feedbackRoutes';
 import { healthRoutes } from './healthRoutes';
 import { observatoryRoutes } from './observatoryRoutes';
@@ -10,6 +11,7 @@ export const ROUTE_PLUGINS: FastifyPluginAsyncZod<ServerContext>[] = [
   healthRoutes,
   observatoryRoutes,
   feedbackRoutes,
+  deviceRoutes,
   catalogRoutes,
   purchaseRoutes,
 ];
