@@ -14,6 +14,8 @@ const EPISODE_AGE_MS = 12 * DAY_MS;
 const EPISODE_DURATION_MS = 9 * HOUR_MS;
 const EPISODE_DROP_MICRORAD = 26;
 const SIMULATED_DROP_MICRORAD = 6;
+const SIMULATED_DROP_DURATION_MS = 10 * MINUTE_MS;
+const PLOT_LEAD_MS = 15 * MINUTE_MS;
 
 /** The state behind the mock HVO routes. Kīlauea starts paused, 12 days after an episode. */
 export class MockHvo {
@@ -40,11 +42,17 @@ export class MockHvo {
     this.notices.push({ typeCode, sentTime, sections: [section] });
   }
 
+  /** The plots run ahead of the clock to include a simulated drop, so that it appears at once. */
+  getPlotEndTime(): number {
+    return Math.max(Date.now(), ...this.deflations.map(({ end }) => end + PLOT_LEAD_MS));
+  }
+
   /** Each `simulate` method returns a description of the change. */
   simulateTilt(): string {
-    const end = Date.now() - 15 * MINUTE_MS;
-    this.deflations.push({ start: end - HOUR_MS, end, dropMicrorad: SIMULATED_DROP_MICRORAD });
-    return `Summit tilt dropped by ${SIMULATED_DROP_MICRORAD} µrad in an hour`;
+    const start = Date.now();
+    const end = start + SIMULATED_DROP_DURATION_MS;
+    this.deflations.push({ start, end, dropMicrorad: SIMULATED_DROP_MICRORAD });
+    return `Summit tilt dropped by ${SIMULATED_DROP_MICRORAD} µrad`;
   }
 
   simulateLava(): string {

@@ -33,7 +33,7 @@ function registerNoticeRoutes(app: FastifyInstance, { notices }: MockHvo): void 
 function registerImageRoutes(app: FastifyInstance, hvo: MockHvo): void {
   for (const { filename, durationMs } of Object.values(TILT_PLOT_FILES)) {
     app.get(`${TILT_PLOT_DIRECTORY}/${filename}`, (_request, reply) => {
-      const end = Date.now();
+      const end = hvo.getPlotEndTime();
       reply.type('image/png').header('Last-Modified', new Date(end).toUTCString());
       return encodePng(
         renderTiltPlot({
