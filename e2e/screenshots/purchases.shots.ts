@@ -1,6 +1,12 @@
+import type { Page } from '@playwright/test';
+import { liveViewRecord } from '../../src/services/storage/liveViewRecord';
 import { expect } from '../support/fixtures';
 import { configureBilling } from '../support/paidAccess';
+import { seedRecord } from '../support/storage';
 import { defineScreenshots, defineStateScreenshots } from './defineScreenshots';
+
+/** A previewed scene has no visible element that signals its first frame. */
+const SCENE_RENDER_MS = 3000;
 
 defineScreenshots('paywall purchase', async (page, captureScreen) => {
   await page.goto('/settings');
@@ -75,3 +81,19 @@ defineStateScreenshots('paywall upgrade', async (page, captureScreen) => {
   await page.getByRole('button', { name: 'Cancel Monthly' }).waitFor();
   await captureScreen('paywall-upgraded');
 });
+
+async function openPreview(page: Page, path: string) {
+  await seedRecord(page, liveViewRecord, { ...liveViewRecord.defaultValue, range: 'd30' });
+  const feedResponse = page.waitForResponse('**/all_month.geojson');
+  await page.goto(`/${path}`);
+  await (await feedResponse).finished();
+  await page.waitForTimeout(SCENE_RENDER_MS);
+}
+
+// On a tablet, Explore shows two locked panes.
+for (const path of ['cross-section', 'cloud', 'spin', 'globe', 'explore']) {
+  defineScreenshots(`preview of ${path}`, async (page, captureScreen) => {
+    await openPreview(page, path);
+    await captureScreen(`preview-${path}`);
+  });
+}
