@@ -78,8 +78,3 @@ export function getRowText(column: TextColumn, rowIndex: number): string {
   }
   return (values[code] ??= decodeValue(column, code));
 }
-
-/** Returns the dictionary of `column`, indexed by code. */
-export function decodeDictionary(column: TextColumn): string[] {
-  return Array.from({ length: column.offsets.length - 1 }, (_, code) => decodeValue(column, code));
-}

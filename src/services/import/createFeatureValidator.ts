@@ -8,6 +8,8 @@ const MIN_DEPTH_KM = -10;
 const MAX_DEPTH_KM = 800;
 /** Epoch seconds, years and YYYYMMDD are all below this; as milliseconds it is April 1970. */
 const MAX_AMBIGUOUS_TIME = 1e10;
+/** Up to this many swapped features for each valid one are treated as isolated errors. */
+const MAX_SWAPPED_RATIO = 0.1;
 const PARSE_OPTIONS = { isMagnitudeRequired: true };
 
 export interface ValidationReport {
@@ -72,7 +74,10 @@ export function createFeatureValidator(sourceId: string): FeatureValidator {
     },
 
     validateFile() {
-      if (skipCounts.has('axisOrder') && !isAxisOrderProven) throw new ImportError('swappedAxes');
+      const swappedCount = skipCounts.get('axisOrder') ?? 0;
+      if (swappedCount > MAX_SWAPPED_RATIO * quakeCount && !isAxisOrderProven) {
+        throw new ImportError('swappedAxes');
+      }
       if (quakeCount === 0) throw new ImportError('noQuakes', skipCounts);
       if (ambiguousTimeCount === quakeCount) throw new ImportError('invalidTimeUnit');
       if (invalidDepthCount > validDepthCount || (invalidDepthCount > 0 && !hasPositiveDepth)) {
