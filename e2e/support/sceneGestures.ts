@@ -8,6 +8,8 @@ export function locateScene(page: Page) {
 export async function waitForScene(page: Page) {
   await page.getByRole('img', { name: /^3D .* with / }).waitFor();
   await page.locator('canvas:visible').last().waitFor();
+  // The canvas redraws on a timer after its first layout.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 300)));
 }
 
 /** Drags from the center of the scene by a distance in dp. */

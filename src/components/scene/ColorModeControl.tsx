@@ -26,7 +26,7 @@ interface ColorLegendProps {
 
 function ColorLegend({ pointCloud, appearance }: ColorLegendProps): ReactElement {
   if (appearance.colorMode === 'depth') return <DepthLegend />;
-  if (appearance.colorMode === 'magnitude') return <MagnitudeLegend />;
+  if (appearance.colorMode === 'magnitude') return <MagnitudeLegend isColorOnly />;
   if (!pointCloud?.drawnCount) {
     return <GradientLegend stops={SCENE_PALETTE.ageStops} startLabel="Oldest" endLabel="Newest" />;
   }

@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
-import { ISLAND_DEPTH_EXAGGERATION } from '../../services/scene/scenePositions';
+import { ISLAND_EXAGGERATION } from '../../services/scene/scenePositions';
 import { ISLAND_SPACE } from '../../services/scene/sceneSpaces';
 import { projectQuakeSample } from '../../services/scene/thumbnails/thumbnailProjection';
 import { traceIslandThumbnail } from '../../services/scene/thumbnails/traceIslandThumbnail';
@@ -18,7 +18,7 @@ function IslandThumbnail({ azimuthDegrees }: { azimuthDegrees: number }): ReactE
     [azimuthDegrees],
   );
   const dots = useMemo(
-    () => projectQuakeSample(selection, ISLAND_SPACE, projection, ISLAND_DEPTH_EXAGGERATION),
+    () => projectQuakeSample(selection, ISLAND_SPACE, projection, ISLAND_EXAGGERATION),
     [selection, projection],
   );
 

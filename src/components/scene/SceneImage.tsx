@@ -1,11 +1,13 @@
 import { Suspense, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { filterAtom } from '../../hooks/atoms/sourceAtoms';
 import { useDeviceComponents } from '../../hooks/DependencyContext';
 import { useCameraState, type CameraValues } from '../../hooks/scene/useCameraValues';
 import { useIsSceneActive } from '../../hooks/scene/useIsSceneActive';
 import { useTheme } from '../../hooks/useTheme';
+import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { createSceneProjection } from '../../services/scene/createSceneProjection';
-import { listLandmarkAnchors, listScaleAnchors } from '../../services/scene/labelAnchors';
+import { listLabelAnchors } from '../../services/scene/labelAnchors';
 import { layOutLabels } from '../../services/scene/layOutLabels';
 import type { Hypocenter, SceneFrame } from '../../types/scene';
 import { QuakeHighlight } from './QuakeHighlight';
@@ -28,16 +30,12 @@ export function SceneImage({
   const { SceneCanvas } = useDeviceComponents();
   const { colors } = useTheme();
   const isActive = useIsSceneActive();
+  const { region } = useVisibleAtomValue(filterAtom);
   const { space, viewport, appearance } = baseFrame;
   const camera = useCameraState(cameraValues, space.openingCamera);
   const frame = useMemo(() => ({ ...baseFrame, camera }), [baseFrame, camera]);
   const projection = createSceneProjection(space, camera, viewport);
-  const labels = layOutLabels(
-    listLandmarkAnchors(space.id, projection),
-    listScaleAnchors(frame, projection),
-    viewport,
-    topInset,
-  );
+  const labels = layOutLabels(listLabelAnchors(frame, region, projection), viewport, topInset);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.image]}>

@@ -11,7 +11,7 @@ export function SceneLabelView({ text, x, y, width, leaderLength }: SceneLabel):
   const { colors } = useTheme();
   const isLandmark = leaderLength > 0;
   const transform = [{ translateX: x - width / 2 }, { translateY: y - LABEL_HEIGHT }];
-  const backgroundColor = isLandmark ? applyOpacity(colors.background, 0.5) : undefined;
+  const backgroundColor = applyOpacity(colors.background, 0.55);
   return (
     <>
       {isLandmark && (
@@ -25,7 +25,7 @@ export function SceneLabelView({ text, x, y, width, leaderLength }: SceneLabel):
         <View style={[styles.background, { backgroundColor }]}>
           <AppText
             preset="label"
-            color={isLandmark ? 'text' : 'textTertiary'}
+            color={isLandmark ? 'text' : 'textSecondary'}
             numberOfLines={1}
             allowFontScaling={false}
           >

@@ -6,16 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSettings } from '../../hooks/useSettings';
 import { formatInteger } from '../../services/formatting/formatNumber';
-import { listSceneNotes } from '../../services/scene/describeScene';
-import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../styles/tokens';
+import { describePoint, listSceneNotes } from '../../services/scene/describeScene';
+import { SPACING } from '../../styles/tokens';
 import type { Quake } from '../../types/quake';
 import type { PointCloud, SceneSpaceId } from '../../types/scene';
 import { QuakeTooltip } from '../quakes/QuakeTooltip';
 import { SparseViewPrompt } from '../quakes/SparseViewPrompt';
-import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
+import { SceneNotes } from './SceneNotes';
 
 interface SceneOverlayProps {
   spaceId: SceneSpaceId;
@@ -48,6 +49,7 @@ export function SceneOverlay({
   insets,
   onResetView,
 }: SceneOverlayProps): ReactElement {
+  const { units } = useSettings();
   const setSelectedQuake = useSetAtom(selectedQuakeAtom);
   return (
     <View style={[styles.overlay, insets]}>
@@ -55,7 +57,7 @@ export function SceneOverlay({
         {highlightedQuake ? (
           <QuakeTooltip
             quake={highlightedQuake}
-            detail={groupCount > 1 ? `strongest of ${formatInteger(groupCount)} here` : undefined}
+            detail={describePoint(highlightedQuake, groupCount, units)}
             onClose={() => setSelectedQuake(null)}
             style={styles.tooltip}
           />
@@ -67,18 +69,7 @@ export function SceneOverlay({
         )}
       </View>
       <View style={styles.footer}>
-        <View style={styles.notes}>
-          {listSceneNotes(spaceId, pointCloud).map((note) => (
-            <AppText
-              key={note}
-              preset="footnote"
-              color="textTertiary"
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            >
-              {note}
-            </AppText>
-          ))}
-        </View>
+        <SceneNotes notes={listSceneNotes(spaceId, pointCloud)} />
         <Pill text="Reset View" icon={RotateCcw} onPress={onResetView} />
       </View>
     </View>
@@ -108,5 +99,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  notes: { flex: 1, paddingBottom: SPACING.sm, pointerEvents: 'none' },
 });

@@ -13,6 +13,7 @@ import { SPACING } from '../../styles/tokens';
 import { FilterPills } from '../quakes/FilterPills';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { HeaderScrim } from './HeaderScrim';
 
 interface SceneScreenProps {
   title: string;
@@ -38,6 +39,7 @@ export function SceneScreen({ title, guideRoute, children }: SceneScreenProps): 
       {isVisible && <StatusBar style="light" />}
       <View style={styles.screen}>
         <View onLayout={handleHeaderLayout} style={[styles.header, headerPadding]}>
+          <HeaderScrim />
           <ScreenHeader
             title={title}
             action={

@@ -5,7 +5,7 @@ import { ScenePanelSection } from '../../components/scene/ScenePanel';
 import { ColorModeControl } from '../../components/scene/ColorModeControl';
 import { useColorMode } from '../../hooks/scene/useColorMode';
 import { useSceneQuakes } from '../../hooks/scene/useSceneQuakes';
-import { ISLAND_DEPTH_EXAGGERATION } from '../../services/scene/scenePositions';
+import { ISLAND_EXAGGERATION } from '../../services/scene/scenePositions';
 import { ISLAND_SPACE } from '../../services/scene/sceneSpaces';
 import { TimeControl } from './TimeControl';
 import { useTimePlayback } from './useTimePlayback';
@@ -17,7 +17,7 @@ function CloudScene(): ReactElement {
   const playback = useTimePlayback(pointCloud?.timeWindow ?? null);
   const { timeStep, isPlaying } = playback;
   const appearance = useMemo(
-    () => ({ colorMode, timeStep, isPlaying, depthExaggeration: ISLAND_DEPTH_EXAGGERATION }),
+    () => ({ colorMode, timeStep, isPlaying, depthExaggeration: ISLAND_EXAGGERATION }),
     [colorMode, timeStep, isPlaying],
   );
 

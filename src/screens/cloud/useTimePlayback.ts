@@ -34,12 +34,17 @@ export function useTimePlayback(timeWindow: TimeWindow | null): TimePlayback {
     setCutoff(isCutOff ? { time: getStepTime(nextStep, timeWindow), filter } : null);
   }
 
-  const advanceStep = useEffectEvent(() => setTimeStep(timeStep + 1));
+  const advanceSteps = useEffectEvent((stepCount: number) => setTimeStep(timeStep + stepCount));
   useEffect(() => {
     if (!isPlaying || !isActive) return;
-    const timer = setInterval(() => advanceStep(), STEP_INTERVAL_MS);
+    // A slow frame skips steps, so playback has the same duration on any device.
+    const startTime = Date.now();
+    const timer = setInterval(
+      () => advanceSteps(Math.round((Date.now() - startTime) / STEP_INTERVAL_MS)),
+      STEP_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
-  }, [isPlaying, isActive]);
+  }, [timeStep, isPlaying, isActive]);
 
   return {
     timeStep,

@@ -6,10 +6,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDistance } from '../../services/formatting/formatDistance';
-import {
-  ISLAND_DEPTH_EXAGGERATION,
-  ISLAND_HEIGHT_EXAGGERATION,
-} from '../../services/scene/scenePositions';
+import { ISLAND_EXAGGERATION } from '../../services/scene/scenePositions';
 import { DotGuideRow, GestureGuideRow } from './guideRows';
 
 export function IslandGuideSheet(): ReactElement {
@@ -23,7 +20,7 @@ export function IslandGuideSheet(): ReactElement {
           icon={MoveVertical}
           iconColor="textSecondary"
           title="The view is stretched"
-          subtitle={`Depths are drawn ${ISLAND_DEPTH_EXAGGERATION} times and mountains ${ISLAND_HEIGHT_EXAGGERATION} times their true size. The rings mark depth below sea level.`}
+          subtitle={`Heights and depths are drawn ${ISLAND_EXAGGERATION} times their true size. The rings mark depth below sea level.`}
         />
         <ListRow
           icon={Layers}

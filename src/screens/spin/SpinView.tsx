@@ -9,7 +9,7 @@ import { Slider } from '../../components/ui/Slider';
 import { useColorMode } from '../../hooks/scene/useColorMode';
 import { useSceneQuakes } from '../../hooks/scene/useSceneQuakes';
 import { formatInteger } from '../../services/formatting/formatNumber';
-import { ISLAND_DEPTH_EXAGGERATION } from '../../services/scene/scenePositions';
+import { ISLAND_EXAGGERATION } from '../../services/scene/scenePositions';
 import { ISLAND_SPACE } from '../../services/scene/sceneSpaces';
 import { LAST_TIME_STEP } from '../../services/scene/timeSteps';
 
@@ -27,7 +27,7 @@ function SpinScene(): ReactElement {
       colorMode,
       timeStep: LAST_TIME_STEP,
       isPlaying: false,
-      depthExaggeration: ISLAND_DEPTH_EXAGGERATION,
+      depthExaggeration: ISLAND_EXAGGERATION,
     }),
     [colorMode],
   );

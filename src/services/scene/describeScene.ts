@@ -1,4 +1,5 @@
 import type { TimeWindow } from '../../types/filter';
+import type { Quake } from '../../types/quake';
 import type { PointCloud, SceneQuakes, SceneSpaceId } from '../../types/scene';
 import type { Units } from '../../types/settings';
 import { getQuake } from '../catalog/getQuake';
@@ -7,10 +8,14 @@ import { formatCount, formatInteger } from '../formatting/formatNumber';
 import { describeMagnitude, formatPlace } from '../formatting/formatQuake';
 import { formatDate, formatHst } from '../formatting/formatTime';
 import { DAY_MS } from '../time/durations';
-import { ISLAND_DEPTH_EXAGGERATION, ISLAND_HEIGHT_EXAGGERATION } from './scenePositions';
+import { ISLAND_EXAGGERATION } from './scenePositions';
 import { getStepTime } from './timeSteps';
 
 const SCENE_NAMES = { island: '3D view beneath Hawaiʻi Island', globe: '3D globe' };
+const GROUPING_NOTES = {
+  island: 'Quakes grouped, sized by count',
+  globe: 'Nearby quakes are grouped',
+};
 const MAX_TIME_OF_DAY_WINDOW_MS = 8 * DAY_MS;
 
 /** The text that a screen reader announces in place of the scene. */
@@ -30,17 +35,21 @@ export function describeScene(
   ].join(' ');
 }
 
+/** Example: `31.1 km deep`, followed by ` · strongest of 24` for a voxel of 24 quakes. */
+export function describePoint({ depthKm }: Quake, quakeCount: number, units: Units): string {
+  const depthText = formatDepth(depthKm, units);
+  return quakeCount > 1 ? `${depthText} · strongest of ${formatInteger(quakeCount)}` : depthText;
+}
+
 /** States how the picture differs from the data. */
 export function listSceneNotes(spaceId: SceneSpaceId, pointCloud: PointCloud | null): string[] {
   const notes: string[] = [];
-  if (pointCloud?.isGrouped) notes.push('Nearby quakes are grouped');
+  if (pointCloud?.isGrouped) notes.push(GROUPING_NOTES[spaceId]);
   if (pointCloud && pointCloud.unknownDepthCount > 0) {
     notes.push(`${formatInteger(pointCloud.unknownDepthCount)} of unknown depth not shown`);
   }
   if (spaceId === 'island') {
-    notes.push(
-      `Stretched: depth ${ISLAND_DEPTH_EXAGGERATION}×, height ${ISLAND_HEIGHT_EXAGGERATION}×`,
-    );
+    notes.push(`Vertical exaggeration ${ISLAND_EXAGGERATION}×`);
   }
   return notes;
 }

@@ -4,7 +4,7 @@ import type { Units } from '../../types/settings';
 import { convertToKm } from '../formatting/formatDistance';
 import { HAWAII_LAND } from '../geometry/coastlines';
 import { RADIANS_PER_DEGREE } from '../geometry/greatCircle';
-import { getIslandPosition, ISLAND_DEPTH_EXAGGERATION } from './scenePositions';
+import { getIslandPosition, ISLAND_EXAGGERATION } from './scenePositions';
 
 export const RING_RADIUS_KM = 86;
 
@@ -20,7 +20,7 @@ interface DepthRing {
 export function listDepthRings(units: Units): DepthRing[] {
   return RING_DEPTHS[units].map((depth) => ({
     label: depth === 0 ? 'Sea level' : `${depth} ${units}`,
-    y: -convertToKm(depth, units) * ISLAND_DEPTH_EXAGGERATION,
+    y: -convertToKm(depth, units) * ISLAND_EXAGGERATION,
   }));
 }
 

@@ -10,12 +10,15 @@ const AVOIDANCE_SLOPE = 1.5;
 
 export interface LabelAnchor extends Point {
   text: string;
+  /** True for a label that stands above its anchor on a leader line. */
+  hasLeader: boolean;
 }
 
 /** `x` is the center of the label's box and `y` is its bottom edge. */
-export interface SceneLabel extends LabelAnchor {
+export interface SceneLabel extends Point {
+  text: string;
   width: number;
-  /** The length of the line from the box down to the anchor; 0 for a scale label. */
+  /** The length of the line from the box down to the anchor, or 0. */
   leaderLength: number;
 }
 
@@ -32,18 +35,15 @@ function areOverlapping(first: SceneLabel, second: SceneLabel): boolean {
 }
 
 /**
- * Positions labels so that none overlap. A landmark's label rises above those in its way. A scale
- * label is centered on its anchor, or omitted. Labels that leave the view below `minY` are omitted.
+ * Positions labels so that none overlap. A label with a leader rises above those in its way. Any
+ * other is centered on its anchor, or omitted. So is a label outside the view or above `minY`.
  */
-export function layOutLabels(
-  landmarkAnchors: LabelAnchor[],
-  scaleAnchors: LabelAnchor[],
-  viewSize: Size,
-  minY: number,
-): SceneLabel[] {
+export function layOutLabels(anchors: LabelAnchor[], viewSize: Size, minY: number): SceneLabel[] {
+  const leaderAnchors = anchors.filter((anchor) => anchor.hasLeader);
+  const centeredAnchors = anchors.filter((anchor) => !anchor.hasLeader);
   const labels: SceneLabel[] = [];
 
-  for (const anchor of [...landmarkAnchors].sort((first, second) => second.y - first.y)) {
+  for (const anchor of leaderAnchors.sort((first, second) => second.y - first.y)) {
     const label = { ...anchor, width: estimateLabelWidth(anchor.text), leaderLength: 0 };
     const maxYs = labels.map(
       (other) =>
@@ -53,7 +53,7 @@ export function layOutLabels(
     labels.push({ ...label, y, leaderLength: anchor.y - y });
   }
 
-  for (const { text, x, y } of scaleAnchors) {
+  for (const { text, x, y } of centeredAnchors) {
     const width = estimateLabelWidth(text);
     const label = { text, x, y: y + LABEL_HEIGHT / 2, width, leaderLength: 0 };
     if (!labels.some((other) => areOverlapping(label, other))) labels.push(label);

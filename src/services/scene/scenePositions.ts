@@ -10,14 +10,14 @@ import { EARTH_RADIUS_KM, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geometry/
 export const ISLAND_ORIGIN: Coordinates = { lat: 19.6, lon: -155.56 };
 export const KM_PER_LON_DEGREE = KM_PER_DEGREE * Math.cos(ISLAND_ORIGIN.lat * RADIANS_PER_DEGREE);
 
-export const ISLAND_DEPTH_EXAGGERATION = 2;
-export const ISLAND_HEIGHT_EXAGGERATION = 4;
+/** Applies to heights and depths alike. */
+export const ISLAND_EXAGGERATION = 3;
 
 /** x is east, y is up from sea level and z is south. */
 export function getIslandPosition({ lat, lon, depthKm }: Hypocenter): Vector {
   return [
     (lon - ISLAND_ORIGIN.lon) * KM_PER_LON_DEGREE,
-    -depthKm * (depthKm < 0 ? ISLAND_HEIGHT_EXAGGERATION : ISLAND_DEPTH_EXAGGERATION),
+    -depthKm * ISLAND_EXAGGERATION,
     (ISLAND_ORIGIN.lat - lat) * KM_PER_DEGREE,
   ];
 }

@@ -5,19 +5,19 @@ export const ISLAND_SPACE: SceneSpace = {
   id: 'island',
   // The elevation grid covers exactly this region.
   bbox: REGIONS.bigIslandLoihi.bbox,
-  frameSize: { width: 184, height: 176 },
-  // From the southeast, where Kīlauea, its south flank and Pāhala do not hide each other.
+  frameSize: { width: 184, height: 200 },
+  // From the south-southeast, where Kīlauea, its south flank and Pāhala do not hide each other.
   openingCamera: {
-    azimuthDegrees: 32,
-    elevationDegrees: 22,
+    azimuthDegrees: 20,
+    elevationDegrees: 21,
     distance: 700,
     targetX: 0,
-    targetY: -36,
+    targetY: -54,
     targetZ: 0,
   },
   minDistance: 90,
   maxDistance: 1200,
-  maxPanDistance: 110,
+  maxPanDistance: 130,
 };
 
 export const GLOBE_DEPTH_EXAGGERATION = { min: 1, initial: 4, max: 20 };

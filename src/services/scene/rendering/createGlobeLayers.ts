@@ -39,14 +39,14 @@ const oceanFragmentShader = /* glsl */ `
     float facing = sqrt(max(0.0, 1.0 - radius * radius));
     vec3 normal = normalize(closestPoint - ray * facing);
     float brightness = getBrightness(normal);
-    float glow = 0.3 + 0.5 * brightness;
+    float glow = 0.34 + 0.55 * brightness;
 
     vec3 ocean = mix(shadowColor, oceanColor, 0.14 + 0.62 * brightness * brightness);
     ocean += atmosphereColor * 0.075 * getGraticuleCoverage(normal) * facing;
     ocean += atmosphereColor * pow(1.0 - facing, 4.0) * glow * 0.8;
 
     float altitude = clamp((radius - 1.0) / (atmosphereRadius - 1.0), 0.0, 1.0);
-    float density = 0.5 * pow(1.0 - altitude, 4.0) + 0.5 * exp(-altitude * 26.0);
+    float density = 0.6 * pow(1.0 - altitude, 3.0) + 0.5 * exp(-altitude * 26.0);
     vec4 atmosphere = vec4(atmosphereColor, 1.0) * density * glow;
 
     float coverage = clamp((1.0 - radius) / max(fwidth(radius), 1e-6) + 0.5, 0.0, 1.0);

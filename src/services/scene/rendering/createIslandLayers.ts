@@ -41,7 +41,7 @@ export function createIslandLayers(
   viewUniforms: ViewUniforms,
   units: Units,
 ): SceneLayer[] {
-  const ringStyle = { color: palette.ring, widthDp: 0.8, nearOpacity: 0.42, farOpacity: 0.12 };
+  const ringStyle = { color: palette.ring, widthDp: 0.8, nearOpacity: 0.38, farOpacity: 0.12 };
   const coastStyle = { color: palette.coastline, widthDp: 1.1, nearOpacity: 0.95, farOpacity: 0.4 };
   const compassTicks = range(0, 360, COMPASS_TICK_DEGREES).map((bearingDegrees) => [
     getRingPosition(bearingDegrees, 0, RING_RADIUS_KM),

@@ -28,7 +28,7 @@ function createPointGeometry(pointCloud: PointCloud): BufferGeometry {
 
 /** Points shrink as they become more numerous. */
 function getDensityScale(quakeCount: number): number {
-  return clampNumber(2.2 - 0.42 * Math.log10(quakeCount), 0.55, 1.6);
+  return clampNumber(2.4 - 0.48 * Math.log10(quakeCount), 0.58, 1.8);
 }
 
 /** All quakes in one draw call. Only a new point cloud uploads data; the rest is uniforms. */

@@ -1,21 +1,20 @@
 import type { ScenePalette } from '../../../types/scene';
 import { ISLAND_TERRAIN } from '../../geometry/islandTerrain';
 import { RING_RADIUS_KM } from '../islandOutlines';
-import { ISLAND_DEPTH_EXAGGERATION, ISLAND_HEIGHT_EXAGGERATION } from '../scenePositions';
+import { ISLAND_EXAGGERATION } from '../scenePositions';
 import { createTerrainGeometry } from './createTerrainGeometry';
 import { createLayer, parseColor, type SceneLayer } from './sceneLayers';
 
 const vertexShader = /* glsl */ `
-  uniform float heightExaggeration, depthExaggeration;
+  uniform float exaggeration;
   attribute vec2 slope;
   varying vec3 vPosition, vViewNormal;
   varying float vElevationKm;
 
   void main() {
-    float exaggeration = position.y > 0.0 ? heightExaggeration : depthExaggeration;
     vElevationKm = position.y;
     vPosition = vec3(position.x, position.y * exaggeration, position.z);
-    vViewNormal = mat3(viewMatrix) * vec3(-slope.x, 1.0 / heightExaggeration, -slope.y);
+    vViewNormal = mat3(viewMatrix) * vec3(-slope.x, 1.0 / exaggeration, -slope.y);
     gl_Position = projectionMatrix * viewMatrix * vec4(vPosition, 1.0);
   }
 `;
@@ -40,14 +39,14 @@ const fragmentShader = /* glsl */ `
 
   void main() {
     vec3 normal = normalize(vViewNormal);
-    float light = smoothstep(0.1, 1.0, dot(normal, LIGHT_DIRECTION));
+    float light = smoothstep(0.25, 0.95, dot(normal, LIGHT_DIRECTION));
     float rim = pow(1.0 - min(1.0, abs(normal.z)), 5.0);
     float majorContour = getContourCoverage(1.0) * step(0.1, abs(vElevationKm));
     float minorContour = getContourCoverage(0.25) * step(0.1, vElevationKm);
 
-    vec3 landColor = mix(lowlandColor, highlandColor, smoothstep(-0.5, 4.6, vElevationKm));
+    vec3 landColor = mix(lowlandColor, highlandColor, smoothstep(-0.9, 4.6, vElevationKm));
     vec4 land = vec4(landColor * (0.35 + 0.95 * light), 1.0) * 0.62;
-    land = mix(land, vec4(contourColor, 1.0), 0.2 * minorContour + 0.2 * majorContour + 0.16 * rim);
+    land = mix(land, vec4(contourColor, 1.0), 0.2 * minorContour + 0.14 * majorContour + 0.16 * rim);
 
     float edgeFade = 1.0 - smoothstep(0.72, 0.99, length(vPosition.xz) / radiusKm);
     vec4 seafloor = vec4(seafloorColor, 1.0) * (0.09 * light + 0.13 * majorContour) * edgeFade;
@@ -66,8 +65,7 @@ export function createTerrain(palette: ScenePalette, pixelRatio: { value: number
     fragmentShader,
     uniforms: {
       pixelRatio,
-      heightExaggeration: { value: ISLAND_HEIGHT_EXAGGERATION },
-      depthExaggeration: { value: ISLAND_DEPTH_EXAGGERATION },
+      exaggeration: { value: ISLAND_EXAGGERATION },
       radiusKm: { value: RING_RADIUS_KM },
       lowlandColor: { value: parseColor(palette.lowland) },
       highlandColor: { value: parseColor(palette.highland) },

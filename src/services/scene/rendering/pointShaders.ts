@@ -1,19 +1,18 @@
 import type { ColorMode } from '../../../types/scene';
 import { EARTH_RADIUS_KM, KM_PER_DEGREE } from '../../geometry/greatCircle';
 import { NULL_MAGNITUDE } from '../../quakes/magnitude';
-import { ISLAND_HEIGHT_EXAGGERATION, ISLAND_ORIGIN, KM_PER_LON_DEGREE } from '../scenePositions';
+import { ISLAND_ORIGIN, KM_PER_LON_DEGREE } from '../scenePositions';
 
 export const COLOR_MODE_CODES: Record<ColorMode, number> = { depth: 0, age: 1, magnitude: 2 };
 
 /** The diameter of a point's sprite, which includes its halo, relative to its disc. */
-const HALO_RATIO = 2.6;
+const HALO_RATIO = 3.2;
 
 // Mirrors scenePositions.ts. The `position` attribute is longitude, latitude and depth in km.
 const POSITION_CHUNK = /* glsl */ `
   vec3 getIslandPosition() {
-    float exaggeration = position.z < 0.0 ? float(${ISLAND_HEIGHT_EXAGGERATION}) : depthExaggeration;
     vec2 offset = position.xy - vec2(${ISLAND_ORIGIN.lon}, ${ISLAND_ORIGIN.lat});
-    return vec3(offset.x * ${KM_PER_LON_DEGREE}, -position.z * exaggeration, -offset.y * ${KM_PER_DEGREE});
+    return vec3(offset.x * ${KM_PER_LON_DEGREE}, -position.z * depthExaggeration, -offset.y * ${KM_PER_DEGREE});
   }
 
   vec3 getGlobePosition() {
@@ -75,10 +74,10 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
   float getDiameterDp() {
     float mag = clamp(magnitude / 100.0, 0.0, 8.0);
     // A voxel's volume is proportional to its count.
-    float countDiameter = min(2.3 * pow(quakeCount, 1.0 / 3.0), 26.0);
+    float countDiameter = min(2.3 * pow(quakeCount, 1.0 / 3.0), 24.0);
     // Most voxels of the globe hold one quake, whose magnitude must stay legible.
-    if (isGlobe) return max(1.9 * pow(1.3, mag), 0.7 * countDiameter);
-    return isGrouped ? countDiameter : min(1.9 * pow(1.46, mag), 26.0);
+    if (isGlobe) return max(1.5 * pow(1.44, mag), 0.6 * countDiameter);
+    return isGrouped ? countDiameter : min(1.5 * pow(1.52, mag), 24.0);
   }
 
   float getOpacity(vec3 scenePosition) {
@@ -87,7 +86,7 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
       float facing = dot(epicenter, normalize(cameraPosition - epicenter));
       return 0.88 * smoothstep(-0.3, 0.05, facing);
     }
-    return isGrouped ? mix(0.4, 0.85, smoothstep(0.0, 5.0, log2(quakeCount))) : 0.85;
+    return isGrouped ? mix(0.45, 0.9, smoothstep(0.0, 5.0, log2(quakeCount))) : 0.85;
   }
 
   void main() {
@@ -120,10 +119,17 @@ export const POINT_FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     float spriteRadius = 2.0 * length(gl_PointCoord - 0.5);
-    float edgeWidth = 0.14 + 0.5 / vRadiusPixels;
-    float disc = 1.0 - smoothstep(1.0 - edgeWidth, 1.0 + edgeWidth, spriteRadius * ${HALO_RATIO});
-    float halo = 0.3 * pow(max(0.0, 1.0 - spriteRadius), 2.0) * (1.0 - disc);
+    float discRadius = spriteRadius * ${HALO_RATIO};
+    float edgeWidth = 0.06 + 0.55 / vRadiusPixels;
+    float disc = 1.0 - smoothstep(1.0 - edgeWidth, 1.0 + edgeWidth, discRadius);
+    float halo = 0.3 * pow(max(0.0, 1.0 - spriteRadius), 2.5) * (1.0 - disc);
+
+    // A bright core and a darker rim keep large overlapping discs distinct.
+    float shading = smoothstep(2.0, 6.0, vRadiusPixels);
+    vec3 discColor = mix(vColor, vec3(1.0), 0.26 * shading * (1.0 - smoothstep(0.0, 0.7, discRadius)));
+    discColor *= mix(vec3(1.0), 0.8 * vColor, 0.6 * shading * smoothstep(0.55, 1.05, discRadius));
+
     // An alpha below the color's weight adds light, so clusters brighten but keep their hue.
-    gl_FragColor = vec4(vColor * (disc + halo), 0.88 * disc + 0.8 * halo) * vOpacity;
+    gl_FragColor = vec4(discColor * disc + vColor * halo, 0.96 * disc + 0.88 * halo) * vOpacity;
   }
 `;
