@@ -19,6 +19,8 @@ export async function renderScene(services: FakeServices, path: string): Promise
   await grantLifetimeAccess(services);
   await renderApp(services, path);
   await advanceScene();
+  // GestureDetector installs the callbacks of the last render on a timer.
+  await advanceScene(0);
 }
 
 /** Returns what the canvas of the visible scene would draw. */

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { RADII } from '../../styles/tokens';
-import { ScenePanel } from './ScenePanel';
 import { InteractiveScene, type SceneContent } from './InteractiveScene';
+import { ScenePanel } from './ScenePanel';
 
 /** A container that is this wide and this short has its panel beside the scene. */
 const SIDE_PANEL_MIN_WIDTH = 560;

@@ -7,7 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getNearestAzimuth } from '../../services/scene/orbitCamera';
+import { getNearestAngle } from '../../services/scene/orbitCamera';
 import type { OrbitCamera } from '../../types/scene';
 
 const CAMERA_TIMING = { duration: 550, easing: Easing.inOut(Easing.cubic) };
@@ -48,7 +48,7 @@ export function writeCamera(values: CameraValues, camera: OrbitCamera): void {
 
 /** Animates to `camera` by the shorter way around. Under Reduce Motion the change is immediate. */
 export function animateCamera(values: CameraValues, camera: OrbitCamera): void {
-  const azimuthDegrees = getNearestAzimuth(
+  const azimuthDegrees = getNearestAngle(
     camera.azimuthDegrees - values.spinDegrees.get(),
     values.azimuthDegrees.get(),
   );

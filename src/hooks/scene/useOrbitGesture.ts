@@ -11,7 +11,7 @@ import {
 import type { SceneSpace } from '../../types/scene';
 import { readCamera, writeCamera, type CameraValues } from './useCameraValues';
 
-const INERTIA_DECELERATION = 0.994;
+const INERTIA_DECELERATION = 0.999;
 
 /** One finger orbits with inertia; two fingers pan and zoom. */
 export function useOrbitGesture(

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
+import { ColorModeControl } from '../../components/scene/ColorModeControl';
 import { Scene } from '../../components/scene/Scene';
 import { SceneBoundary } from '../../components/scene/SceneBoundary';
 import { ScenePanelSection } from '../../components/scene/ScenePanel';
-import { ColorModeControl } from '../../components/scene/ColorModeControl';
 import { useColorMode } from '../../hooks/scene/useColorMode';
 import { useSceneQuakes } from '../../hooks/scene/useSceneQuakes';
 import { ISLAND_EXAGGERATION } from '../../services/scene/scenePositions';

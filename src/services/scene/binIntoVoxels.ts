@@ -5,9 +5,15 @@ export const VOXEL_WIDTH_KM = 2;
 export const VOXEL_DEPTH_KM = 1;
 
 const ROWS_PER_DEGREE = KM_PER_DEGREE / VOXEL_WIDTH_KM;
-const RADIANS_PER_ROW = RADIANS_PER_DEGREE / ROWS_PER_DEGREE;
-/** Exceeds the number of voxels around the equator, so that every voxel has its own key. */
-const KEY_RADIX = 2 ** 15;
+/** Exceeds the number of voxels around the equator. */
+const GRID_SIZE = 2 ** 15;
+/** Makes every grid index positive, so that `| 0` rounds down without a function call. */
+const GRID_OFFSET = GRID_SIZE / 2;
+
+function getColumnsPerDegree(row: number): number {
+  'worklet';
+  return ROWS_PER_DEGREE * Math.cos(((row - GRID_OFFSET) / ROWS_PER_DEGREE) * RADIANS_PER_DEGREE);
+}
 
 /**
  * Bins quakes into a worldwide voxel grid. A voxel gets a new point at each time step in which it
@@ -25,32 +31,45 @@ export function binIntoVoxels(
   const quakeCounts = new Uint32Array(quakeIndexes.length);
   const startSteps = new Uint16Array(quakeIndexes.length);
   const endSteps = new Uint16Array(quakeIndexes.length).fill(stepCount);
-  const latestPointIndexes = new Map<number, number>();
+  const columnsPerDegreeByRow = new Float64Array(GRID_SIZE);
+
+  // A hash table with linear probing, from voxel to latest point. Without a JIT compiler, a Map
+  // takes most of the running time. It is at most half full, and cell 0 marks an empty slot.
+  const slotMask = 2 ** Math.ceil(Math.log2(2 * quakeIndexes.length + 1)) - 1;
+  const slotCells = new Int32Array(slotMask + 1);
+  const slotLayers = new Int32Array(slotMask + 1);
+  const slotPointIndexes = new Int32Array(slotMask + 1);
+
   let pointCount = 0;
   let position = 0;
-
   for (let timeStep = 0; timeStep < stepCount; timeStep++) {
     const firstPointIndex = pointCount;
     for (const end = cumulativeCounts[timeStep]; position < end; position++) {
       const quakeIndex = quakeIndexes[position];
-      const row = Math.floor(lats[quakeIndex] * ROWS_PER_DEGREE);
-      const column = Math.floor(
-        lons[quakeIndex] * ROWS_PER_DEGREE * Math.cos(row * RADIANS_PER_ROW),
-      );
-      const layer = Math.floor(depthsKm[quakeIndex] / VOXEL_DEPTH_KM);
-      const voxelKey = (layer * KEY_RADIX + row) * KEY_RADIX + column;
-      const latestIndex = latestPointIndexes.get(voxelKey);
+      const row = (lats[quakeIndex] * ROWS_PER_DEGREE + GRID_OFFSET) | 0;
+      const columnsPerDegree = (columnsPerDegreeByRow[row] ||= getColumnsPerDegree(row));
+      const column = (lons[quakeIndex] * columnsPerDegree + GRID_OFFSET) | 0;
+      const layer = (depthsKm[quakeIndex] / VOXEL_DEPTH_KM + GRID_OFFSET) | 0;
+      const cell = row * GRID_SIZE + column;
 
-      if (latestIndex === undefined) {
-        latestPointIndexes.set(voxelKey, pointCount);
+      let slot = ((row * 30_011) ^ (column * 19_373) ^ (layer * 8191)) & slotMask;
+      while ((slotCells[slot] !== cell || slotLayers[slot] !== layer) && slotCells[slot] !== 0) {
+        slot = (slot + 1) & slotMask;
+      }
+
+      if (slotCells[slot] === 0) {
+        slotCells[slot] = cell;
+        slotLayers[slot] = layer;
+        slotPointIndexes[slot] = pointCount;
         strongestIndexes[pointCount] = quakeIndex;
         quakeCounts[pointCount++] = 1;
         continue;
       }
+      const latestIndex = slotPointIndexes[slot];
       let pointIndex = latestIndex;
       if (latestIndex < firstPointIndex) {
         pointIndex = pointCount++;
-        latestPointIndexes.set(voxelKey, pointIndex);
+        slotPointIndexes[slot] = pointIndex;
         endSteps[latestIndex] = timeStep;
       }
       const strongestIndex = strongestIndexes[latestIndex];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   convertDragToRotation,
   getCameraAxes,
-  getNearestAzimuth,
+  getNearestAngle,
   panCamera,
   rotateCamera,
   zoomCamera,
@@ -79,5 +79,5 @@ it.each([
   [20, 350, 380],
   [20, -1000, -1060],
 ])('turns to azimuth %d from %d by the shorter way', (azimuth, reference, expectedAzimuth) => {
-  expect(getNearestAzimuth(azimuth, reference)).toBe(expectedAzimuth);
+  expect(getNearestAngle(azimuth, reference)).toBe(expectedAzimuth);
 });

@@ -99,7 +99,7 @@ export function panCamera(
   };
 }
 
-/** Returns the angle equivalent to `azimuthDegrees` that is within 180° of `referenceDegrees`. */
-export function getNearestAzimuth(azimuthDegrees: number, referenceDegrees: number): number {
-  return azimuthDegrees + 360 * Math.round((referenceDegrees - azimuthDegrees) / 360);
+/** Returns the angle equivalent to `angleDegrees` that is within 180° of `referenceDegrees`. */
+export function getNearestAngle(angleDegrees: number, referenceDegrees: number): number {
+  return angleDegrees + 360 * Math.round((referenceDegrees - angleDegrees) / 360);
 }

@@ -1,10 +1,10 @@
+import terrainBbox from '../../../assets/geography/relief-bbox.json';
 import type { SceneSpace } from '../../types/scene';
 import { REGIONS } from '../geometry/regions';
 
 export const ISLAND_SPACE: SceneSpace = {
   id: 'island',
-  // The elevation grid covers exactly this region.
-  bbox: REGIONS.bigIslandLoihi.bbox,
+  bbox: terrainBbox,
   frameSize: { width: 184, height: 200 },
   // From the south-southeast, where Kīlauea, its south flank and Pāhala do not hide each other.
   openingCamera: {

@@ -21,12 +21,17 @@ export function countByTimeStep(
 ): Uint32Array {
   'worklet';
   const cumulativeCounts = new Uint32Array(LAST_TIME_STEP + 1);
-  const totalCount = quakeIndexes.length;
-  let count = 0;
+  let low = 0;
   for (let timeStep = 0; timeStep <= LAST_TIME_STEP; timeStep++) {
     const stepTime = getStepTime(timeStep, timeWindow);
-    while (count < totalCount && times[quakeIndexes[count]] <= stepTime) count++;
-    cumulativeCounts[timeStep] = count;
+    // A binary search; a worklet cannot call d3's.
+    let high = quakeIndexes.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (times[quakeIndexes[middle]] <= stepTime) low = middle + 1;
+      else high = middle;
+    }
+    cumulativeCounts[timeStep] = low;
   }
   return cumulativeCounts;
 }

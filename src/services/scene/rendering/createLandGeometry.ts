@@ -1,9 +1,8 @@
-import { geoEquirectangular, geoPath } from 'd3-geo';
+import { mean } from 'd3-array';
 import type { Position } from 'geojson';
-import { BufferGeometry, Float32BufferAttribute, ShapePath, ShapeUtils, type Shape } from 'three';
+import { BufferGeometry, Float32BufferAttribute, ShapeUtils, Vector2 } from 'three';
 import type { Point } from '../../../types/geometry';
-import type { Vector } from '../../../types/scene';
-import { RADIANS_PER_DEGREE } from '../../geometry/greatCircle';
+import { getNearestAngle } from '../orbitCamera';
 import { getGlobePosition } from '../scenePositions';
 
 /** A chord of this length stays within 0.25% of the sphere's radius. */
@@ -14,24 +13,20 @@ interface Vertex extends Point {
   index: number;
 }
 
-const degreeProjection = geoEquirectangular()
-  .scale(1 / RADIANS_PER_DEGREE)
-  .translate([0, 0])
-  .reflectY(true)
-  .precision(0);
-
-/** Cuts a spherical polygon at the antimeridian into planar shapes, in degrees. */
-function convertToShapes(rings: Position[][]): Shape[] {
-  const path = new ShapePath();
-  const ignoreCommand = (): void => undefined;
-  geoPath(degreeProjection, {
-    moveTo: (x, y) => path.moveTo(x, y),
-    lineTo: (x, y) => path.lineTo(x, y),
-    beginPath: ignoreCommand,
-    closePath: ignoreCommand,
-    arc: ignoreCommand,
-  })({ type: 'Polygon', coordinates: rings });
-  return path.toShapes();
+/**
+ * Converts a spherical ring to a planar one. Longitudes start near `referenceLon` and continue past
+ * ±180° instead of wrapping, and a ring around a pole is closed through that pole.
+ */
+function unwrapRing(ring: Position[], referenceLon: number): Vector2[] {
+  let previousLon = referenceLon;
+  const points = ring.map(([lon, lat]) => {
+    previousLon = getNearestAngle(lon, previousLon);
+    return new Vector2(previousLon, lat);
+  });
+  const [start] = points;
+  if (Math.abs(previousLon - start.x) < 180) return points;
+  const poleLat = Math.sign(start.y) * 90;
+  return [...points, new Vector2(previousLon, poleLat), new Vector2(start.x, poleLat)];
 }
 
 function getSquaredLength(start: Point, end: Point): number {
@@ -40,12 +35,12 @@ function getSquaredLength(start: Point, end: Point): number {
 
 /** Triangulates GeoJSON polygons on the unit sphere. */
 export function createLandGeometry(polygons: Position[][][]): BufferGeometry {
-  const positions: Vector[] = [];
+  const positions: number[] = [];
   const indexes: number[] = [];
 
   function addVertex({ x, y }: Point): Vertex {
-    positions.push(getGlobePosition({ lon: x, lat: y, depthKm: 0 }, 1));
-    return { x, y, index: positions.length - 1 };
+    positions.push(...getGlobePosition({ lon: x, lat: y, depthKm: 0 }, 1));
+    return { x, y, index: positions.length / 3 - 1 };
   }
 
   // Bisecting the longest edge splits an edge identically in both triangles that share it.
@@ -63,17 +58,18 @@ export function createLandGeometry(polygons: Position[][][]): BufferGeometry {
     }
   }
 
-  for (const planarShape of polygons.flatMap(convertToShapes)) {
-    const { shape, holes } = planarShape.extractPoints(1);
-    // This call removes repeated end points from `shape` and `holes`, so it precedes their use.
-    const triangles = ShapeUtils.triangulateShape(shape, holes);
-    const vertices = [shape, ...holes].flat().map(addVertex);
+  for (const [exteriorRing, ...holeRings] of polygons) {
+    const contour = unwrapRing(exteriorRing, 0);
+    const holes = holeRings.map((ring) => unwrapRing(ring, mean(contour, (point) => point.x) ?? 0));
+    // This call removes repeated end points from `contour` and `holes`, so it precedes their use.
+    const triangles = ShapeUtils.triangulateShape(contour, holes);
+    const vertices = [contour, ...holes].flat().map(addVertex);
     for (const [first, second, third] of triangles) {
       addTriangle(vertices[first], vertices[second], vertices[third]);
     }
   }
 
   return new BufferGeometry()
-    .setAttribute('position', new Float32BufferAttribute(positions.flat(), 3))
+    .setAttribute('position', new Float32BufferAttribute(positions, 3))
     .setIndex(indexes);
 }
