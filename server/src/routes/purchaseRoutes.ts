@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
@@ -15,12 +14,12 @@ const MAX_REQUESTS_PER_MINUTE = 120;
 
 export const purchaseRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
   const validators = createValidators(context);
-  await app.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
 
   app.post(
     VALIDATION_PATH,
     {
       bodyLimit: MAX_BODY_BYTES,
+      config: { rateLimit: { max: MAX_REQUESTS_PER_MINUTE } },
       schema: {
         body: receiptSchema,
         response: { 200: validationSchema, 503: z.object({ message: z.string() }) },

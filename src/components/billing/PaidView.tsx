@@ -1,9 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCheckout } from '../../hooks/queries/useCheckout';
+import { useIsInPane } from '../../hooks/useIsInPane';
 import { PreviewContext } from '../../hooks/useIsPreview';
 import { useIsUnlocked } from '../../hooks/useIsUnlocked';
-import { useCheckout } from '../../hooks/queries/useCheckout';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useTheme } from '../../hooks/useTheme';
 import { applyOpacity } from '../../styles/applyOpacity';
@@ -15,11 +17,11 @@ import { PlanOffer } from './PlanOffer';
 
 const SCRIM_OPACITY = 0.2;
 
-function PreviewOverlay(): ReactElement {
+function PreviewOverlay({ topInset }: { topInset: number }): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = applyOpacity(colors.background, SCRIM_OPACITY);
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop: topInset }]}>
       <View style={[styles.badge, { backgroundColor: colors.surfaceRaised }]}>
         <Icon icon={Lock} size="sm" />
         <AppText preset="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
@@ -39,14 +41,18 @@ function PreviewOffer({ isCompact }: { isCompact: boolean }): ReactElement {
 /** The gate of every paid view. `children` stay mounted when access starts or ends. */
 export function PaidView({ children }: { children: ReactNode }): ReactElement {
   const isPreview = !useIsUnlocked();
+  const insets = useSafeAreaInsets();
+  // A pane's header floats over the view, whereas a screen's header is above it.
+  const topInset = useIsInPane() ? insets.top : 0;
   return (
     <OfferLayout
+      topInset={topInset}
       renderOffer={isPreview ? (isCompact) => <PreviewOffer isCompact={isCompact} /> : null}
     >
       <View aria-hidden={isPreview} style={[styles.view, isPreview && styles.inert]}>
         <PreviewContext value={isPreview}>{children}</PreviewContext>
       </View>
-      {isPreview && <PreviewOverlay />}
+      {isPreview && <PreviewOverlay topInset={topInset} />}
     </OfferLayout>
   );
 }

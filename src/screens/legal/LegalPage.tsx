@@ -1,10 +1,14 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { Fragment, type ReactElement } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export interface LegalSection {
   heading: string;
@@ -18,6 +22,7 @@ interface LegalPageProps {
 }
 
 export function LegalPage({ title, summary, sections }: LegalPageProps): ReactElement {
+  const navigation = useAppNavigation();
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollContent>
@@ -34,6 +39,14 @@ export function LegalPage({ title, summary, sections }: LegalPageProps): ReactEl
             </Card>
           </Fragment>
         ))}
+        <ListGroup>
+          <ListRow
+            icon={MessageSquare}
+            title="Questions or concerns?"
+            subtitle="Tell us through Feedback"
+            onPress={() => navigation.navigate('Feedback')}
+          />
+        </ListGroup>
       </ScrollContent>
     </Screen>
   );
