@@ -1,4 +1,5 @@
 import { createOwnedPurchase } from '../../../dev/factories/createOwnedPurchase';
+import { DAY_MS } from '../time/durations';
 import { addPurchase, applyValidation, mergeStoreEntitlement } from './entitlementUpdates';
 
 const lifetimePurchase = createOwnedPurchase('lifetime');
@@ -34,4 +35,42 @@ it('applies a validation only to the purchase with its token', () => {
   );
 
   expect(entitlement.purchases).toEqual([monthlyPurchase, revokedPurchase]);
+});
+
+describe('an App Store subscription that the store omits', () => {
+  function createSubscription(ageDays, overrides) {
+    const purchasedAt = Date.now() - ageDays * DAY_MS;
+    return createOwnedPurchase('monthly', { storeId: 'appStore', purchasedAt, ...overrides });
+  }
+
+  it('is kept while its renewal is due', () => {
+    const purchases = [createSubscription(31)];
+
+    expect(mergeStoreEntitlement({ purchases }, { purchases: [] })).toEqual({ purchases });
+  });
+
+  it('is replaced by its renewal', () => {
+    const purchases = [createSubscription(1)];
+
+    const entitlement = mergeStoreEntitlement(
+      { purchases: [createSubscription(31)] },
+      { purchases },
+    );
+
+    expect(entitlement).toEqual({ purchases });
+  });
+
+  it.each([
+    ['before its expiry', createSubscription(10)],
+    ['after the grace period', createSubscription(34)],
+    ['if it was cancelled', createSubscription(31, { willRenew: false })],
+    [
+      'if the server reports it expired',
+      createSubscription(31, { validation: { status: 'expired' } }),
+    ],
+  ])('is removed %s', (_description, purchase) => {
+    const entitlement = mergeStoreEntitlement({ purchases: [purchase] }, { purchases: [] });
+
+    expect(entitlement.purchases).toEqual([]);
+  });
 });

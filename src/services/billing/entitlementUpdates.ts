@@ -1,16 +1,30 @@
 import type { Entitlement, OwnedPurchase, Validation } from '../../types/billing';
+import { selectActivePlan } from './selectActivePlan';
 
-/** Returns the purchases of `storeEntitlement`, each with its validation from `entitlement`. */
+/**
+ * StoreKit reports no error when it cannot reach the App Store: it omits a subscription whose
+ * renewal it has not received. The server's validation or the grace period ends that subscription.
+ */
+function isAwaitingRenewal(purchase: OwnedPurchase): boolean {
+  if (purchase.storeId !== 'appStore' || purchase.planId !== 'monthly') return false;
+  const now = Date.now();
+  const plan = selectActivePlan({ purchases: [purchase] }, now);
+  if (plan === null || plan.expiresAt === null) return false;
+  return plan.expiresAt <= now && plan.willRenew !== false;
+}
+
+/** Replaces the purchases with those that the store lists, keeping their validations. */
 export function mergeStoreEntitlement(
-  entitlement: Entitlement,
+  { purchases }: Entitlement,
   storeEntitlement: Entitlement,
 ): Entitlement {
-  return {
-    purchases: storeEntitlement.purchases.map((purchase) => ({
-      ...purchase,
-      validation: entitlement.purchases.find(({ token }) => token === purchase.token)?.validation,
-    })),
-  };
+  const listedPurchases = storeEntitlement.purchases.map((purchase) => ({
+    ...purchase,
+    validation: purchases.find(({ token }) => token === purchase.token)?.validation,
+  }));
+  const isSubscriptionListed = listedPurchases.some(({ planId }) => planId === 'monthly');
+  const retainedPurchases = isSubscriptionListed ? [] : purchases.filter(isAwaitingRenewal);
+  return { purchases: [...listedPurchases, ...retainedPurchases] };
 }
 
 export function addPurchase({ purchases }: Entitlement, purchase: OwnedPurchase): Entitlement {
