@@ -12,7 +12,7 @@ import { QuestionList } from './QuestionList';
 function SourceRow({ title, url }: FaqSource): ReactElement {
   const [publisher, ...pageParts] = title.split(': ');
   if (pageParts.length === 0) return <LinkRow title={title} url={url} />;
-  return <LinkRow title={publisher} subtitle={pageParts.join(': ')} url={url} />;
+  return <LinkRow title={pageParts.join(': ')} subtitle={publisher} url={url} />;
 }
 
 export function CategoryPage({ category }: { category: FaqCategory }): ReactElement {

@@ -38,12 +38,12 @@ interface SearchResultsProps {
 
 export function SearchResults({ index, query, onClearQuery }: SearchResultsProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const list = useRef<FlashListRef<FaqSearchResult>>(null);
+  const listRef = useRef<FlashListRef<FaqSearchResult>>(null);
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => index && searchFaq(index, deferredQuery), [index, deferredQuery]);
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [results]);
 
   if (!results) {
@@ -72,7 +72,7 @@ export function SearchResults({ index, query, onClearQuery }: SearchResultsProps
   }
   return (
     <FlashList
-      ref={list}
+      ref={listRef}
       data={results}
       renderItem={renderResult}
       ListHeaderComponent={<StatusLine text={formatCount(results.length, 'top answer')} />}

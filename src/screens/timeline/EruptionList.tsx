@@ -24,17 +24,17 @@ export function EruptionList({
   footer,
 }: EruptionListProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Eruption>>(null);
+  const listRef = useRef<FlashListRef<Eruption>>(null);
   const eruptions = useMemo(() => filterEruptions(ERUPTIONS, filter), [filter]);
   const volcanoName = filter.volcano ? VOLCANOES[filter.volcano].name : 'any volcano';
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   return (
     <FlashList
-      ref={list}
+      ref={listRef}
       data={eruptions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <EruptionRow eruption={item} />}

@@ -13,7 +13,7 @@ import type { EruptionFilter } from '../../types/eruption';
 import { LaneLegend } from './LaneLegend';
 import { getMarkShape, LANE_HEIGHT, LaneMark } from './LaneMark';
 
-const LABEL_WIDTH = 106;
+const LABEL_WIDTH = 110;
 const LANE_PITCH = LANE_HEIGHT + 8;
 const AXIS_Y = (VOLCANO_IDS.length - 1) * LANE_PITCH + LANE_HEIGHT;
 const CHART_HEIGHT = AXIS_Y + 22;

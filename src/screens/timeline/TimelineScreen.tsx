@@ -4,12 +4,13 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
+import { PillPicker } from '../../components/ui/PillPicker';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
-import { VOLCANO_IDS } from '../../services/geometry/volcanoes';
+import { VOLCANO_IDS, VOLCANOES } from '../../services/geometry/volcanoes';
 import { SPACING } from '../../styles/tokens';
 import type { VolcanoId } from '../../types/volcano';
 import { ActiveFilterPills } from './ActiveFilterPills';
@@ -18,7 +19,11 @@ import { LaneChart } from './LaneChart';
 import { timelineFilterAtom } from './timelineFilterAtom';
 import { TimelineFilterControls } from './TimelineFilterControls';
 import { TimelineSources } from './TimelineSources';
-import { VolcanoPills } from './VolcanoPills';
+
+const VOLCANO_OPTIONS = [
+  { value: null, label: 'All' },
+  ...VOLCANO_IDS.map((id) => ({ value: id, label: VOLCANOES[id].name })),
+];
 
 export function TimelineScreen({ navigation, route }: ScreenProps<'Timeline'>): ReactElement {
   const isLargeScreen = useIsLargeScreen();
@@ -46,7 +51,13 @@ export function TimelineScreen({ navigation, route }: ScreenProps<'Timeline'>): 
   const header = (
     <>
       <ScreenHeader title="Eruption timeline" action={!isLargeScreen && filterButton} />
-      <VolcanoPills value={volcano} onChange={selectVolcano} />
+      <PillPicker
+        label="Volcano"
+        options={VOLCANO_OPTIONS}
+        value={volcano}
+        onChange={selectVolcano}
+        style={styles.volcanoPicker}
+      />
       {!isLargeScreen && <ActiveFilterPills />}
     </>
   );
@@ -84,6 +95,7 @@ export function TimelineScreen({ navigation, route }: ScreenProps<'Timeline'>): 
 }
 
 const styles = StyleSheet.create({
+  volcanoPicker: { marginHorizontal: -SPACING.lg },
   chart: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   columns: { flex: 1, flexDirection: 'row' },
   listColumn: { flex: 3 },
