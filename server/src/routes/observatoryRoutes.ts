@@ -38,13 +38,11 @@ export const observatoryRoutes: FastifyPluginAsyncZod<ServerContext> = async (ap
           .header('Retry-After', 30)
           .send({ message: `${path} has no data yet` });
       }
-      reply
-        .type('application/json; charset=utf-8')
-        .headers({
-          ETag: report.etag,
-          'Cache-Control': SHORT_CACHE_CONTROL,
-          Vary: 'Accept-Encoding',
-        });
+      reply.type('application/json; charset=utf-8').headers({
+        ETag: report.etag,
+        'Cache-Control': SHORT_CACHE_CONTROL,
+        Vary: 'Accept-Encoding',
+      });
       if (!request.headers['accept-encoding']?.includes('gzip')) return reply.send(report.json);
       return reply.header('Content-Encoding', 'gzip').send(report.gzippedJson);
     });

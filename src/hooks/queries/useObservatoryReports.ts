@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useContext } from 'react';
+import { Image } from 'expo-image';
+import { useContext, useEffect } from 'react';
 import {
   fetchCameraReport,
   fetchNewsReport,
@@ -45,8 +46,16 @@ export function useTiltReport(): UseQueryResult<TiltReport> {
   return useReport('tilt', fetchTiltReport);
 }
 
+/** Also downloads every thumbnail, so that the stored report has all of its images offline. */
 export function useCameraReport(): UseQueryResult<CameraReport> {
-  return useReport('cameras', fetchCameraReport);
+  const { serverUrl } = useServices().config;
+  const query = useReport('cameras', fetchCameraReport);
+  const cameras = query.data?.cameras;
+  useEffect(() => {
+    const urls = cameras?.flatMap(({ image }) => (image ? [serverUrl + image.thumbnailUrl] : []));
+    if (urls?.length) void Image.prefetch(urls, 'disk');
+  }, [cameras, serverUrl]);
+  return query;
 }
 
 /** The returned function refetches the reports that are on screen. */

@@ -6,9 +6,12 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useRefreshFeeds } from '../../hooks/queries/useFeedPolling';
+import { useRefreshReports } from '../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DashboardHeader } from './DashboardHeader';
 import { LatestQuakes } from './LatestQuakes';
+import { Headline } from './observatory/Headline';
+import { ObservatoryTiles } from './observatory/ObservatoryTiles';
 import { OverviewCard } from './OverviewCard';
 import { PinnedQuakes } from './PinnedQuakes';
 import { SwarmBanners } from './SwarmBanners';
@@ -16,9 +19,10 @@ import { SwarmBanners } from './SwarmBanners';
 export function DashboardScreen(): ReactElement {
   const navigation = useAppNavigation();
   const refreshFeeds = useRefreshFeeds();
+  const refreshReports = useRefreshReports();
   return (
     <Screen>
-      <ScrollContent isFullWidth onRefresh={refreshFeeds}>
+      <ScrollContent isFullWidth onRefresh={() => Promise.all([refreshFeeds(), refreshReports()])}>
         <DashboardHeader />
         <Columns
           first={
@@ -26,6 +30,7 @@ export function DashboardScreen(): ReactElement {
               <PinnedQuakes />
               <OverviewCard />
               <SwarmBanners />
+              <ObservatoryTiles />
               <ListGroup>
                 <ListRow
                   icon={Vibrate}
@@ -35,7 +40,12 @@ export function DashboardScreen(): ReactElement {
               </ListGroup>
             </>
           }
-          second={<LatestQuakes />}
+          second={
+            <>
+              <LatestQuakes />
+              <Headline />
+            </>
+          }
         />
       </ScrollContent>
     </Screen>

@@ -1,0 +1,117 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { AlertLevelBadge } from '../../components/observatory/AlertLevelBadge';
+import { LevelExplanations } from '../../components/observatory/LevelExplanations';
+import { ReportView } from '../../components/observatory/ReportView';
+import { StatusSummary } from '../../components/observatory/StatusSummary';
+import { VolcanoMap } from '../../components/observatory/VolcanoMap';
+import { EmergencyLinks } from '../../components/quakes/EmergencyLinks';
+import { Card } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
+import { Icon } from '../../components/ui/Icon';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { Touchable } from '../../components/ui/Touchable';
+import { useRefreshReports, useStatusReport } from '../../hooks/queries/useObservatoryReports';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useVolcanoQuakes } from '../../hooks/useVolcanoQuakes';
+import { VOLCANOES } from '../../services/geometry/volcanoes';
+import {
+  describeActivity,
+  formatAlertLevel,
+  selectFeaturedVolcanoes,
+} from '../../services/observatory/describeVolcanoStatus';
+import { VOLCANO_PROFILES } from '../../services/observatory/volcanoProfiles';
+import { RADII } from '../../styles/tokens';
+import type { NoticeSummary, StatusReport, VolcanoStatus } from '../../types/observatory';
+
+function getSubtitle(status: VolcanoStatus): string {
+  return describeActivity(status) ?? VOLCANO_PROFILES[status.volcano].tagline;
+}
+
+function getAccessibilityLabel(status: VolcanoStatus): string {
+  return `${VOLCANOES[status.volcano].name}, ${formatAlertLevel(status.alertLevel)}, ${getSubtitle(status)}`;
+}
+
+function FeaturedVolcano({
+  status,
+  notices,
+}: {
+  status: VolcanoStatus;
+  notices: NoticeSummary[];
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const volcanoId = status.volcano;
+  const quakes = useVolcanoQuakes(volcanoId);
+  return (
+    <Touchable
+      label={getAccessibilityLabel(status)}
+      onPress={() => navigation.navigate('VolcanoDetail', { volcanoId })}
+    >
+      <Card isPadded={false}>
+        <VolcanoMap volcanoId={volcanoId} quakes={quakes} aspectRatio={2.9} />
+        <StatusSummary status={status} notices={notices} />
+      </Card>
+    </Touchable>
+  );
+}
+
+function VolcanoList({ volcanoes, notices }: StatusReport): ReactElement {
+  const navigation = useAppNavigation();
+  const featuredStatuses = selectFeaturedVolcanoes(volcanoes);
+  const otherStatuses = volcanoes.filter((status) => !featuredStatuses.includes(status));
+  return (
+    <>
+      {featuredStatuses.map((status) => (
+        <FeaturedVolcano key={status.volcano} status={status} notices={notices} />
+      ))}
+      <ListGroup>
+        {otherStatuses.map((status) => (
+          <ListRow
+            key={status.volcano}
+            title={VOLCANOES[status.volcano].name}
+            subtitle={getSubtitle(status)}
+            label={getAccessibilityLabel(status)}
+            trailing={
+              <>
+                <AlertLevelBadge alertLevel={status.alertLevel} />
+                <Icon icon={ChevronRight} color="textTertiary" />
+              </>
+            }
+            onPress={() => navigation.navigate('VolcanoDetail', { volcanoId: status.volcano })}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export function StatusSection(): ReactElement {
+  const query = useStatusReport();
+  const refreshReports = useRefreshReports();
+  const skeleton = [370, 260].map((height) => (
+    <Skeleton key={height} height={height} radius={RADII.card} />
+  ));
+  return (
+    <ScrollContent isFullWidth onRefresh={refreshReports}>
+      <Columns
+        first={
+          <ReportView query={query} subject="volcano status" skeleton={skeleton}>
+            {(report) => <VolcanoList {...report} />}
+          </ReportView>
+        }
+        second={
+          <>
+            <LevelExplanations
+              alertLevels={['normal', 'advisory', 'watch', 'warning', 'unassigned']}
+              colorCodes={['green', 'yellow', 'orange', 'red']}
+            />
+            <EmergencyLinks />
+          </>
+        }
+      />
+    </ScrollContent>
+  );
+}
