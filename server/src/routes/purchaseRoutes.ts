@@ -5,6 +5,7 @@ import {
   VALIDATION_PATH,
   validationSchema,
 } from '../../../src/services/billing/purchaseSchemas';
+import { HttpError } from '../../../src/services/http/fetchResponse';
 import type { ServerContext } from '../createServerContext';
 import { createValidators } from '../purchases/createValidators';
 
@@ -34,7 +35,8 @@ export const purchaseRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, 
       try {
         return await validateReceipt(receipt);
       } catch (error) {
-        log.warn({ err: error, storeId }, 'Receipt validation failed');
+        const storeStatus = error instanceof HttpError ? error.status : undefined;
+        log.warn({ err: error, storeId, storeStatus }, 'Receipt validation failed');
         return reply.code(503).send({ message: `${storeId} gave no conclusive response` });
       }
     },

@@ -25,6 +25,7 @@ export function PaywallScreen(): ReactElement {
     activePlan !== null &&
     (activePlan.planId !== initialPlanId ||
       activePlan.planId === 'lifetime' ||
+      checkout.outcome === 'purchased' ||
       checkout.outcome === 'restored');
 
   if (isConfirmed) {
