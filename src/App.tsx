@@ -13,6 +13,7 @@ import { createPersistOptions, createQueryClient } from './hooks/queries/queryCl
 import { useEntitlementSync } from './hooks/queries/useEntitlementSync';
 import { useFeedPolling } from './hooks/queries/useFeedPolling';
 import { useDeviceState } from './hooks/useDeviceState';
+import { useFeedbackDelivery } from './hooks/useFeedbackDelivery';
 import { useHistoricAccess } from './hooks/useHistoricAccess';
 import { useStartup } from './hooks/useStartup';
 import { ThemeContext, usePreferredTheme } from './hooks/useTheme';
@@ -22,6 +23,7 @@ import { RootNavigator } from './screens/navigation/RootNavigator';
 /** Runs the work that belongs to no screen. It is a leaf, so that its updates render nothing. */
 function AppEffects(): null {
   useFeedPolling();
+  useFeedbackDelivery();
   useAlertMonitoring();
   useEntitlementSync();
   useHistoricAccess();

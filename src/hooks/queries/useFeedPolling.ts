@@ -1,6 +1,12 @@
-import { useQueries, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useAtomValue, useStore } from 'jotai';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { findGeneratedTime } from '../../services/quakes/feedWindows';
 import {
   listSourceFeeds,
@@ -11,6 +17,7 @@ import type { FeedId } from '../../types/feed';
 import type { AppStore } from '../atoms/createAppStore';
 import { feedStoresAtom, hasFeedFailedAtom, refreshFeedAtom } from '../atoms/feedAtoms';
 import { liveRangeAtom, liveSourceIdAtom } from '../atoms/sourceAtoms';
+import { ScreenVisibilityContext } from '../useVisibleAtomValue';
 
 /** A query's data is the `generated` time of its response; the quakes go to `feedStoresAtom`. */
 function createFeedQuery(store: AppStore, feedId: FeedId): UseQueryOptions<number> {
@@ -43,6 +50,12 @@ export function useFeedPolling(): void {
   const hasFeedFailed = results.slice(0, sourceFeeds.length).some((result) => result.isError);
 
   useEffect(() => store.set(hasFeedFailedAtom, hasFeedFailed), [hasFeedFailed, store]);
+}
+
+/** Polls one more feed while the calling screen is visible. */
+export function useFeedQuery(feedId: FeedId): UseQueryResult<number> {
+  const subscribed = useContext(ScreenVisibilityContext);
+  return useQuery({ ...createFeedQuery(useStore(), feedId), subscribed });
 }
 
 /** The returned function refetches the day feeds, and any longer feed that is due or has failed. */

@@ -3,18 +3,21 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import type { RouteParameters } from '../../types/navigation';
 import { AboutScreen } from '../about/AboutScreen';
 import { AlertEditorScreen } from '../alertEditor/AlertEditorScreen';
-import { ExportSheet } from '../export/ExportSheet';
+import { CameraScreen } from '../camera/CameraScreen';
+import { CloudScreen } from '../cloud/CloudScreen';
 import { CrossSectionScreen } from '../crossSection/CrossSectionScreen';
 import { SectionLineSheet } from '../crossSection/SectionLineSheet';
-import { CloudScreen } from '../cloud/CloudScreen';
 import { DataSourceScreen } from '../dataSource/DataSourceScreen';
 import { PanePickerSheet } from '../explore/PanePickerSheet';
+import { ExportSheet } from '../export/ExportSheet';
+import { FeedbackScreen } from '../feedback/FeedbackScreen';
 import { FeltShakingScreen } from '../feltShaking/FeltShakingScreen';
 import { FilterSheet } from '../filter/FilterSheet';
 import { GlobeScreen } from '../globe/GlobeScreen';
 import { HomePointScreen } from '../homePoint/HomePointScreen';
 import { PrivacyScreen } from '../legal/PrivacyScreen';
 import { TermsScreen } from '../legal/TermsScreen';
+import { NoticeScreen } from '../notice/NoticeScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { QuakeDetailScreen } from '../quakeDetail/QuakeDetailScreen';
 import { QuakeListScreen } from '../quakeList/QuakeListScreen';
@@ -25,6 +28,7 @@ import { SpinScreen } from '../spin/SpinScreen';
 import { SwarmScreen } from '../swarm/SwarmScreen';
 import { TimelineFilterSheet } from '../timeline/TimelineFilterSheet';
 import { TrendsScreen } from '../trends/TrendsScreen';
+import { VolcanoDetailScreen } from '../volcanoDetail/VolcanoDetailScreen';
 import { FaqPageScreen, FaqScreen, TimelineScreen } from './lazyLearnScreens';
 
 export type StackRouteName = Exclude<keyof RouteParameters, 'Tabs'>;
@@ -79,6 +83,10 @@ export const STACK_ROUTES: AnyStackRoute[] = [
   { name: 'IslandGuide', path: 'island-guide', component: IslandGuideSheet, isSheet: true },
   { name: 'GlobeGuide', path: 'globe-guide', component: GlobeGuideSheet, isSheet: true },
   { name: 'FeltShaking', path: 'felt-shaking', component: FeltShakingScreen },
+  { name: 'VolcanoDetail', path: 'volcanoes/:volcanoId', component: VolcanoDetailScreen },
+  { name: 'Notice', path: 'notices/:noticeId', component: NoticeScreen },
+  { name: 'Camera', path: 'cameras/:cameraId', component: CameraScreen, hasDragGesture: true },
+  { name: 'Feedback', path: 'feedback', component: FeedbackScreen },
   { name: 'Settings', path: 'settings', component: SettingsScreen },
   { name: 'HomePoint', path: 'home-point', component: HomePointScreen, hasDragGesture: true },
   { name: 'Paywall', path: 'plans', component: PaywallScreen },

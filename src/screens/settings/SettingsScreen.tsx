@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -33,6 +34,12 @@ export function SettingsScreen(): ReactElement {
         <PlanSettings />
         <SectionHeader title="Ōlaʻi" />
         <ListGroup>
+          <ListRow
+            icon={MessageSquare}
+            title="Send feedback"
+            subtitle="Ideas, questions and bug reports"
+            onPress={() => navigation.navigate('Feedback')}
+          />
           <ListRow
             icon={Info}
             title="About"
