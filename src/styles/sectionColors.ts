@@ -2,11 +2,10 @@ import type { ThemeName } from './themes';
 
 /** Rock is dark in both themes, because the shallow end of the depth scale is pale. */
 export const ROCK_COLORS = {
-  edifice: '#2B3840',
-  crust: '#1D2631',
+  edifice: '#27333B',
+  crust: '#1B232E',
   mantle: '#0F131B',
   boundary: '#F4F1EA',
-  magma: '#F4645A',
 };
 
 export const SURFACE_COLORS: Record<ThemeName, { ocean: string; profile: string }> = {

@@ -25,6 +25,7 @@ export const SectionDrawing = memo(function SectionDrawing({
   const gradientId = useId();
   const { width } = layout.size;
   const height = top + layout.size.height;
+  const outlinePath = geology.bodies + geology.decollements;
 
   return (
     <Svg
@@ -62,18 +63,18 @@ export const SectionDrawing = memo(function SectionDrawing({
         stroke={SURFACE_COLORS[themeName].profile}
         strokeWidth={1.5}
       />
-      <Path d={geology.magmaBodies} fill={ROCK_COLORS.magma} fillOpacity={0.1} />
+      <Path d={geology.bodies} fill={ROCK_COLORS.boundary} fillOpacity={0.05} />
       {hypocenterLayers.map(({ path, opacity }, layerIndex) => (
         <Path key={layerIndex} d={path} fill={`url(#${gradientId})`} fillOpacity={opacity} />
       ))}
       <Path
-        d={geology.magmaBodies + geology.faults}
+        d={outlinePath}
         fill="none"
         stroke={ROCK_COLORS.mantle}
         strokeOpacity={0.55}
         strokeWidth={1.5}
       />
-      <Path d={geology.magmaBodies + geology.faults} fill="none" {...OUTLINE_PROPS} />
+      <Path d={outlinePath} fill="none" {...OUTLINE_PROPS} />
     </Svg>
   );
 });

@@ -6,7 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { useIsInPane } from '../../hooks/useIsInPane';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { SPACING } from '../../styles/tokens';
+import { RADII, SPACING } from '../../styles/tokens';
 import type { Size } from '../../types/geometry';
 import { LineMap } from './LineMap';
 import { LinePicker } from './LinePicker';
@@ -17,13 +17,13 @@ const MIN_TWO_COLUMN_WIDTH = 640;
 
 /** Heights in one column. Drawing trades plot for map, so that the whole island is large enough. */
 const MIN_HEIGHTS = {
-  viewing: { plot: 230, map: 190 },
-  drawing: { plot: 130, map: 290 },
+  viewing: { plot: 270, map: 176 },
+  drawing: { plot: 156, map: 290 },
 };
 /** The text above and below the plot, at the default text size. */
 const PLOT_TEXT_HEIGHT = 96;
 
-function SectionLayout({ size }: { size: Size }): ReactElement {
+function PlotWithControls({ size }: { size: Size }): ReactElement {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const isInPane = useIsInPane();
@@ -71,12 +71,14 @@ function SectionLayout({ size }: { size: Size }): ReactElement {
 }
 
 function SectionContent(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isInPane = useIsInPane();
   const isPreview = useIsPreview();
   const [size, handleLayout] = useLayoutSize();
   return (
-    <View onLayout={handleLayout} style={styles.fill}>
+    <View onLayout={handleLayout} style={[styles.fill, isInPane && { marginTop: insets.top }]}>
       {isPreview && <SectionCard style={styles.preview} />}
-      {!isPreview && size && <SectionLayout size={size} />}
+      {!isPreview && size && <PlotWithControls size={size} />}
     </View>
   );
 }
@@ -93,7 +95,8 @@ export function CrossSectionView(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
-  preview: { flex: 1, backgroundColor: 'transparent' },
+  // The panel of plans overlaps the view by its corner radius.
+  preview: { flex: 1, marginBottom: RADII.sheet, backgroundColor: 'transparent' },
   content: { flexGrow: 1, gap: SPACING.sm },
   margins: { marginHorizontal: SPACING.lg },
   plotRow: { flexGrow: 4 },

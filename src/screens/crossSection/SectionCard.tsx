@@ -10,8 +10,7 @@ import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSection } from '../../hooks/useSection';
-import { formatCount } from '../../services/formatting/formatNumber';
-import { describeCaveats, describeEndpointDirection } from '../../services/section/describeSection';
+import { abbreviateEndpointDirection, describeCaveats, describeQuakeCount } from '../../services/section/describeSection';
 import { ENDPOINT_LABELS } from '../../services/section/sectionLine';
 import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../styles/tokens';
 import { TEXT_PRESETS } from '../../styles/typography';
@@ -40,11 +39,9 @@ function EndpointCaption({ endpointName }: { endpointName: EndpointName }): Reac
       <AppText
         preset="footnote"
         color="textTertiary"
-        numberOfLines={1}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.direction}
       >
-        {describeEndpointDirection(line, endpointName)}
+        {abbreviateEndpointDirection(line, endpointName)}
       </AppText>
     </View>
   );
@@ -66,7 +63,7 @@ export function SectionCard({ style }: { style: StyleProp<ViewStyle> }): ReactEl
           <EndpointCaption endpointName="start" />
           {section && state === 'ready' && (
             <AppText preset="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-              {formatCount(section.quakes.swathCount, 'quake')}
+              {describeQuakeCount(section)}
             </AppText>
           )}
           <EndpointCaption endpointName="end" />
@@ -102,7 +99,6 @@ const styles = StyleSheet.create({
   },
   caption: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   endCaption: { flexDirection: 'row-reverse' },
-  direction: { flexShrink: 1 },
   frame: { flex: 1, overflow: 'hidden' },
   skeleton: { position: 'absolute' },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },

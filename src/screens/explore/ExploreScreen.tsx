@@ -1,34 +1,28 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactElement } from 'react';
-import { FilterPills } from '../../components/quakes/FilterPills';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
-import { Screen } from '../../components/ui/Screen';
-import { ScrollContent } from '../../components/ui/ScrollContent';
-import { TabHeader } from '../../components/ui/TabHeader';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
+import { ExploreMenu } from './ExploreMenu';
+import { HideableView } from './HideableView';
+import { PaneWorkspace } from './PaneWorkspace';
 
 export function ExploreScreen(): ReactElement {
-  const navigation = useAppNavigation();
+  const isLargeScreen = useIsLargeScreen();
+  // Panes stay mounted in a window that shrinks, so that they keep their cameras and scroll offsets.
+  const [hasShownPanes, setHasShownPanes] = useState(isLargeScreen);
+  if (isLargeScreen && !hasShownPanes) setHasShownPanes(true);
+
   return (
-    <Screen
-      header={
-        <>
-          <TabHeader title="Explore" />
-          <FilterPills />
-        </>
-      }
-    >
-      <ScrollContent>
-        <ListGroup>
-          <ListRow
-            icon={ChartColumn}
-            title="Trends"
-            subtitle="Rate, depth and magnitude over time"
-            onPress={() => navigation.navigate('Trends')}
-          />
-        </ListGroup>
-      </ScrollContent>
-    </Screen>
+    <>
+      {hasShownPanes && (
+        <HideableView isHidden={!isLargeScreen} style={styles.fill}>
+          <PaneWorkspace />
+        </HideableView>
+      )}
+      {!isLargeScreen && <ExploreMenu />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/ui/Icon';
@@ -6,22 +5,22 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { RadioMark } from '../../components/ui/RadioMark';
 import { Sheet } from '../../components/ui/Sheet';
-import { paneLayoutAtom } from '../../hooks/atoms/paneLayoutAtom';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useIsUnlocked } from '../../hooks/useIsUnlocked';
-import { useSaveRecord } from '../../hooks/useSaveRecord';
-import { assignPaneView, PANE_VIEW_IDS, paneLayoutRecord } from '../../services/panes/paneLayout';
+import { usePaneLayout, useSavePaneLayout } from '../../hooks/usePaneLayout';
+import { assignPaneView, PANE_VIEW_IDS } from '../../services/panes/paneLayout';
 import type { PaneViewId } from '../../types/panes';
 import { EXPLORE_VIEWS } from './exploreViews';
 
 export function PanePickerSheet({ route, navigation }: ScreenProps<'PanePicker'>): ReactElement {
   const paneId = route.params.paneId === 'second' ? 'second' : 'first';
   const isUnlocked = useIsUnlocked();
-  const selectedViewId = useAtomValue(paneLayoutAtom).viewIds[paneId];
-  const saveLayout = useSaveRecord(paneLayoutRecord);
+  const { viewIds } = usePaneLayout();
+  const selectedViewId = viewIds[paneId];
+  const saveLayout = useSavePaneLayout();
 
   function selectView(viewId: PaneViewId): void {
-    void saveLayout((layout) => assignPaneView(layout, paneId, viewId));
+    void saveLayout({ viewIds: assignPaneView(viewIds, paneId, viewId) });
     navigation.goBack();
   }
 

@@ -17,14 +17,8 @@ import { REGION_VIEWPORTS } from '../../services/geometry/regionViewports';
 import { RADII, SPACING } from '../../styles/tokens';
 import { MapPanel } from './MapPanel';
 
-interface QuakeMapViewProps {
-  filterControls?: ReactNode;
-  /** The height of a pane's header, which covers the top of the map. */
-  topInset?: number;
-}
-
 /** The map of the selection with its search field, controls and summary panel. */
-export function QuakeMapView({ filterControls, topInset = 0 }: QuakeMapViewProps): ReactElement {
+export function QuakeMapView({ filterControls }: { filterControls?: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const { homePoint } = useSettings();
   const { selection } = useQuakeSelection();
@@ -56,7 +50,7 @@ export function QuakeMapView({ filterControls, topInset = 0 }: QuakeMapViewProps
         />
         <View
           onLayout={handleControlsLayout}
-          style={[styles.controls, sideMargins, { paddingTop: insets.top + topInset + SPACING.sm }]}
+          style={[styles.controls, sideMargins, { paddingTop: insets.top + SPACING.sm }]}
         >
           <View style={styles.searchRow}>
             <View style={styles.fill}>

@@ -15,8 +15,11 @@ export const PANE_VIEW_IDS = [
 
 /** The narrowest phone width, which every view supports; in dp. */
 const MIN_PANE_LENGTH = 320;
+/** A pane may always shrink to this share, so that the divider moves in the smallest window too. */
+const ALWAYS_ALLOWED_RATIO = 0.4;
 
-export const paneLayoutRecord: RecordDefinition<PaneLayout> = {
+/** Null until the user changes the layout. */
+export const paneLayoutRecord: RecordDefinition<PaneLayout | null> = {
   key: 'paneLayout',
   version: 1,
   schema: z.object({
@@ -24,25 +27,27 @@ export const paneLayoutRecord: RecordDefinition<PaneLayout> = {
     splitRatio: z.number().min(0).max(1),
     maximizedPaneId: z.enum(['first', 'second']).nullable(),
   }),
-  defaultValue: {
-    viewIds: { first: 'cloud', second: 'section' },
-    splitRatio: 0.5,
-    maximizedPaneId: null,
-  },
+  defaultValue: null,
 };
 
-/** Shows a view in a pane. If the other pane has that view, the two exchange theirs. */
-export function assignPaneView(layout: PaneLayout, paneId: PaneId, viewId: PaneViewId): PaneLayout {
-  const { first, second } = layout.viewIds;
-  const viewIds = { ...layout.viewIds, [paneId]: viewId };
+/** Without paid access one pane has a free view, so that the plans are offered only once. */
+export function createDefaultLayout(isUnlocked: boolean): PaneLayout {
   return {
-    ...layout,
-    viewIds: viewIds.first === viewIds.second ? { first: second, second: first } : viewIds,
+    viewIds: { first: isUnlocked ? 'cloud' : 'trends', second: 'section' },
+    splitRatio: 0.5,
+    maximizedPaneId: null,
   };
 }
 
-/** Limits `splitRatio` so that neither part of `totalLength` is below `MIN_PANE_LENGTH`. */
+/** Shows a view in a pane. If the other pane has that view, the two exchange theirs. */
+export function assignPaneView(viewIds: PaneLayout['viewIds'], paneId: PaneId, viewId: PaneViewId): PaneLayout['viewIds'] {
+  const assignedIds = { ...viewIds, [paneId]: viewId };
+  if (assignedIds.first !== assignedIds.second) return assignedIds;
+  return { first: viewIds.second, second: viewIds.first };
+}
+
+/** Limits `splitRatio` so that both parts of `totalLength` stay usable. */
 export function clampSplitRatio(splitRatio: number, totalLength: number): number {
-  const minRatio = Math.min(0.5, MIN_PANE_LENGTH / totalLength);
+  const minRatio = Math.min(ALWAYS_ALLOWED_RATIO, MIN_PANE_LENGTH / totalLength);
   return clampNumber(splitRatio, minRatio, 1 - minRatio);
 }

@@ -2,15 +2,16 @@ import type { LabelRequest, SectionLabelKind } from '../../types/section';
 import { clampNumber } from '../geometry/clampNumber';
 import type { BoundaryName, SectionLayout } from './createSectionLayout';
 import type { BodyIntersection, Interval, SectionStructures } from './intersectStructures';
-import { estimateLabelSize, LABEL_LINE_HEIGHT } from './positionLabels';
-import { TICK_HEIGHT } from './traceQuakes';
+import { estimateLabelSize } from './positionLabels';
+import { MAX_TICK_HEIGHT } from './traceQuakes';
 
 const LABEL_GAP = 3;
 /** A narrower outline is hidden by its quakes, so a label would point at nothing. */
 const MIN_LABELLED_WIDTH = 16;
-/** Candidate positions across the available width, from right to left. */
+/** Candidate positions across the available width, from its edges inward. */
 const WIDTH_FRACTIONS = [1, 0, 0.85, 0.15, 0.7, 0.3, 0.5];
-const SURFACE_ROW_OFFSETS = [1, 2.1, 3.2].map((row) => TICK_HEIGHT + row * LABEL_LINE_HEIGHT);
+/** A surface label is centered on its leader line, or shifted by this part of its width. */
+const SURFACE_SHIFTS = [0, 0.2, -0.2, 0.42, -0.42];
 
 function getBoundaryY(layout: SectionLayout, x: number, boundaryName: BoundaryName): number {
   return layout.getBoundaryPoint(x / layout.horizontalDpPerKm, boundaryName).y;
@@ -25,14 +26,14 @@ function createSurfaceRequest(
   layout: SectionLayout,
   { name, kind, alongKm }: SectionStructures['surfaceFeatures'][number],
 ): LabelRequest {
-  const { width } = estimateLabelSize(name);
+  const { width, height } = estimateLabelSize(name);
   const target = layout.getBoundaryPoint(alongKm, 'surfaceKm');
-  const x = clampNumber(target.x, width / 2, layout.size.width - width / 2);
-  const baseY = Math.min(
-    layout.getPoint(0, 0).y,
-    ...sampleUnderLabel(x, width, (edgeX) => getBoundaryY(layout, edgeX, 'surfaceKm')),
-  );
-  const candidates = SURFACE_ROW_OFFSETS.map((offset) => ({ x, y: baseY - offset }));
+  const candidates = SURFACE_SHIFTS.map((shift) => {
+    const x = clampNumber(target.x + shift * width, width / 2, layout.size.width - width / 2);
+    const groundYs = sampleUnderLabel(x, width, (edgeX) => getBoundaryY(layout, edgeX, 'surfaceKm'));
+    const baseY = Math.min(layout.getPoint(0, 0).y, ...groundYs);
+    return { x, y: baseY - MAX_TICK_HEIGHT - LABEL_GAP - height / 2 };
+  });
   return { text: name, kind, target, candidates };
 }
 

@@ -14,9 +14,14 @@ import { getEndpoint } from './sectionLine';
 const MIN_NOTED_QUAKES_PER_DOT = 1.5;
 
 /** Returns the compass direction of an endpoint from the other one. Example: `southwest`. */
-export function describeEndpointDirection(line: LineEndpoints, endpointName: EndpointName): string {
+function describeEndpointDirection(line: LineEndpoints, endpointName: EndpointName): string {
   const origin = getEndpoint(line, endpointName === 'start' ? 'end' : 'start');
   return formatBearing(computeBearingDegrees(origin, getEndpoint(line, endpointName)));
+}
+
+/** Example: `SW`. */
+export function abbreviateEndpointDirection(line: LineEndpoints, endpointName: EndpointName): string {
+  return describeEndpointDirection(line, endpointName).replace(/north|south|east|west/g, (word) => word[0].toUpperCase());
 }
 
 export function getStrongestQuake({ catalog, quakes }: Section): Quake | null {
@@ -24,24 +29,27 @@ export function getStrongestQuake({ catalog, quakes }: Section): Quake | null {
   return dot ? getQuake(catalog, dot.quakeIndex) : null;
 }
 
-/** States the vertical exaggeration, and what the plot approximates or omits. */
-export function describeCaveats({ layout, quakes }: Section): string {
+/** Example: `69,226 quakes, grouped`. */
+export function describeQuakeCount({ quakes }: Section): string {
   const { swathCount, unknownDepthCount, outOfRangeCount, hypocenters } = quakes;
-  const exaggeration = layout.verticalDpPerKm / layout.horizontalDpPerKm;
   const plottedCount = swathCount - unknownDepthCount - outOfRangeCount;
   const isGrouped = plottedCount > hypocenters.listDots().length * MIN_NOTED_QUAKES_PER_DOT;
+  return formatCount(swathCount, 'quake') + (isGrouped ? ', grouped' : '');
+}
+
+/** Returns two lines: what the plot distorts, and what it omits or else how to read its dots. */
+export function describeCaveats({ layout, quakes }: Section): string {
+  const { unknownDepthCount, outOfRangeCount } = quakes;
+  const exaggeration = layout.verticalDpPerKm / layout.horizontalDpPerKm;
+  const exaggerationText = formatDecimal(exaggeration, exaggeration < 0.1 ? 2 : 1);
   const omissions = [
     unknownDepthCount > 0 && `${formatInteger(unknownDepthCount)} of unknown depth`,
-    outOfRangeCount > 0 && `${formatInteger(outOfRangeCount)} beyond the depth range`,
+    outOfRangeCount > 0 && `${formatInteger(outOfRangeCount)} out of range`,
   ].filter(Boolean);
   return [
-    `Vertical exaggeration ${formatDecimal(exaggeration, exaggeration < 0.1 ? 2 : 1)}×.`,
-    'Outlines are approximate.',
-    isGrouped ? 'Dense quakes are grouped.' : 'Larger dots are stronger quakes.',
-    omissions.length > 0 && `Not shown: ${omissions.join(', ')}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+    `Vertical exaggeration ${exaggerationText}× · Outlines approximate`,
+    omissions.length > 0 ? `Not shown: ${omissions.join(', ')}` : 'Larger dots are stronger quakes',
+  ].join('\n');
 }
 
 /** Returns the text alternative of the plot. */

@@ -24,7 +24,7 @@ export interface Interval {
 
 /** The bounds of a body in the plane of the section. */
 export type BodyIntersection = Interval &
-  Pick<Ellipsoid | Prism, 'name' | 'material' | 'shape' | 'topKm' | 'bottomKm'>;
+  Pick<Ellipsoid | Prism, 'name' | 'shape' | 'topKm' | 'bottomKm'>;
 
 interface SurfaceFeature {
   name: string;

@@ -5,9 +5,9 @@ import type { DotGrid } from '../charts/createDotGrid';
 
 export const LABEL_LINE_HEIGHT = 13;
 /** The space above the plot that labels of surface features may use, in dp. */
-export const SKY_HEIGHT = 38;
+export const SKY_HEIGHT = 30;
 
-/** An upper bound on the mean glyph width of the label font, in dp. */
+/** The mean glyph width of the label font, in dp. */
 const CHARACTER_WIDTH = 6;
 const HORIZONTAL_PADDING = 5;
 
@@ -21,12 +21,14 @@ export function estimateLabelSize(text: string): Size {
   };
 }
 
-function overlapsLabel(center: Point, size: Size, label: SectionLabel): boolean {
-  const labelSize = estimateLabelSize(label.text);
-  return (
-    Math.abs(center.x - label.x) < (size.width + labelSize.width) / 2 &&
-    Math.abs(center.y - label.y) < (size.height + labelSize.height) / 2
-  );
+/** Two labels with leader lines may not share any x, or a line could cross the other label. */
+function doLabelsOverlap(first: SectionLabel, second: SectionLabel): boolean {
+  const firstSize = estimateLabelSize(first.text);
+  const secondSize = estimateLabelSize(second.text);
+  const overlapsInX = Math.abs(first.x - second.x) < (firstSize.width + secondSize.width) / 2;
+  const overlapsInY = Math.abs(first.y - second.y) < (firstSize.height + secondSize.height) / 2;
+  const hasTwoLeaders = first.target !== undefined && second.target !== undefined;
+  return overlapsInX && (overlapsInY || hasTwoLeaders);
 }
 
 function isInsidePlot({ x, y }: Point, { width, height }: Size, plotSize: Size): boolean {
@@ -50,15 +52,14 @@ export function positionLabels(
   const labels: SectionLabel[] = [];
   for (const { candidates, ...request } of requests) {
     const size = estimateLabelSize(request.text);
-    const freeCandidates = candidates.filter(
-      (center) =>
-        isInsidePlot(center, size, plotSize) &&
-        !labels.some((label) => overlapsLabel(center, size, label)),
-    );
-    const bestCenter = least(freeCandidates, ({ x, y }) =>
+    const freeCandidates = candidates
+      .filter((center) => isInsidePlot(center, size, plotSize))
+      .map((center) => ({ ...request, ...center }))
+      .filter((candidate) => !labels.some((label) => doLabelsOverlap(candidate, label)));
+    const bestCandidate = least(freeCandidates, ({ x, y }) =>
       hypocenters.countQuakes({ x: x - size.width / 2, y: y - size.height / 2 }, size),
     );
-    if (bestCenter) labels.push({ ...request, ...bestCenter });
+    if (bestCandidate) labels.push(bestCandidate);
   }
   return labels;
 }

@@ -13,15 +13,15 @@ const PRESETS = [
   {
     id: 'kilauea-summit',
     name: 'Kīlauea summit',
-    start: [19.32, -155.278],
+    start: [19.325, -155.278],
     end: [19.47, -155.278],
-    widthKm: 5,
+    widthKm: 4,
     maxDepthKm: 15,
   },
   {
     id: 'kilauea-east-rift',
     name: 'Kīlauea East Rift',
-    start: [19.33, -155.3],
+    start: [19.34, -155.27],
     end: [19.517, -154.75],
     widthKm: 10,
     maxDepthKm: 15,
@@ -29,9 +29,9 @@ const PRESETS = [
   {
     id: 'kilauea-south-flank',
     name: 'Kīlauea south flank',
-    start: [19.46, -155.21],
-    end: [19.14, -155.08],
-    widthKm: 12,
+    start: [19.45, -155.175],
+    end: [19.17, -155.075],
+    widthKm: 14,
     maxDepthKm: 20,
   },
   {

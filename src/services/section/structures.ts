@@ -4,7 +4,6 @@ export type Vertex = [lat: number, lon: number];
 
 interface Body {
   name: string;
-  material: 'magma' | 'fault';
   topKm: number;
   bottomKm: number;
 }
@@ -25,7 +24,6 @@ export interface Prism extends Body {
 export const BODIES: (Ellipsoid | Prism)[] = [
   {
     name: 'Pāhala sills',
-    material: 'magma',
     shape: 'ellipsoid',
     center: [19.19, -155.45],
     radiusKm: 7.5,
@@ -35,7 +33,6 @@ export const BODIES: (Ellipsoid | Prism)[] = [
   },
   {
     name: 'South caldera reservoir',
-    material: 'magma',
     shape: 'ellipsoid',
     center: [19.394, -155.277],
     radiusKm: 1.6,
@@ -44,7 +41,6 @@ export const BODIES: (Ellipsoid | Prism)[] = [
   },
   {
     name: 'Halemaʻumaʻu reservoir',
-    material: 'magma',
     shape: 'ellipsoid',
     center: [19.409, -155.279],
     radiusKm: 1,
@@ -53,7 +49,6 @@ export const BODIES: (Ellipsoid | Prism)[] = [
   },
   {
     name: 'Magma reservoir',
-    material: 'magma',
     shape: 'prism',
     // Mauna Loa's dike-like body: 9 km along the caldera and rift, drawn 1.5 km thick.
     polygon: [
@@ -67,7 +62,6 @@ export const BODIES: (Ellipsoid | Prism)[] = [
   },
   {
     name: 'Mantle fault zone',
-    material: 'fault',
     shape: 'prism',
     polygon: [
       [19.31, -155.32],

@@ -12,8 +12,8 @@ export interface GeologyPaths {
   mantle: string;
   surface: string;
   moho: string;
-  magmaBodies: string;
-  faults: string;
+  bodies: string;
+  decollements: string;
 }
 
 const traceLine = line<Point>(
@@ -53,13 +53,6 @@ export function traceGeology(
     return traceArea(topPoints) ?? '';
   }
 
-  function traceBodies(material: BodyIntersection['material']): string {
-    return bodies
-      .filter((body) => body.material === material)
-      .map((body) => traceBody(body, layout))
-      .join('');
-  }
-
   const surface = listBoundaryPoints('surfaceKm', wholeLine);
   const crustTop = listBoundaryPoints('crustTopKm', wholeLine);
   const moho = listBoundaryPoints('mohoKm', wholeLine);
@@ -75,7 +68,7 @@ export function traceGeology(
     mantle: traceBand(surface, (index) => Math.max(size.height, moho[index].y)),
     surface: traceLine(surface) ?? '',
     moho: traceLine(moho) ?? '',
-    magmaBodies: traceBodies('magma'),
-    faults: traceBodies('fault') + decollementPaths.join(''),
+    bodies: bodies.map((body) => traceBody(body, layout)).join(''),
+    decollements: decollementPaths.join(''),
   };
 }

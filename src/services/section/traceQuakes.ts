@@ -1,4 +1,4 @@
-import { max, range } from 'd3-array';
+import { quantile, range } from 'd3-array';
 import { scaleLog } from 'd3-scale';
 import type { DensityLayer } from '../../types/section';
 import type { SlicedTask } from '../../types/slicedTask';
@@ -18,12 +18,16 @@ const RADIUS_RATIO_PER_MAGNITUDE = 1.36;
 const MIN_SIZED_MAGNITUDE = 1;
 const MAX_SIZED_MAGNITUDE = 8;
 
-export const TICK_HEIGHT = 7;
+/** Counts above this quantile are fully opaque, so that one swarm does not dim all others. */
+const OPAQUE_COUNT_QUANTILE = 0.9;
+
+const MIN_TICK_HEIGHT = 3;
+export const MAX_TICK_HEIGHT = 11;
 
 // By dot count: as dots become more numerous they shrink, and isolated ones fade.
-const getBaseRadiusInCells = scaleLog([10, 1000, 6000], [1.7, 0.72, 0.5]).clamp(true);
-const getMinDotOpacity = scaleLog([100, 1000, 6000], [0.9, 0.7, 0.3]).clamp(true);
-const getMinTickOpacity = scaleLog([1, 100], [0.8, 0.14]).clamp(true);
+const getBaseRadiusInCells = scaleLog([10, 1000, 6000], [1.6, 0.64, 0.42]).clamp(true);
+const getMinDotOpacity = scaleLog([100, 1000, 6000], [0.92, 0.75, 0.5]).clamp(true);
+const getMinTickOpacity = scaleLog([1, 100], [0.8, 0.3]).clamp(true);
 
 function createLayers(minOpacity: number): DensityLayer[] {
   return range(LAYER_COUNT).map((layerIndex) => ({
@@ -32,9 +36,10 @@ function createLayers(minOpacity: number): DensityLayer[] {
   }));
 }
 
-/** The scale is logarithmic: a count of 1 is in the first layer, and `maxCount` near the last. */
-function getLayerIndex(count: number, maxCount: number): number {
-  return Math.floor((Math.log(count) / Math.log(maxCount + 1)) * LAYER_COUNT);
+/** The scale is logarithmic: a `count` of 1 is in the first layer, and `opaqueCount` near the last. */
+function getLayer(layers: DensityLayer[], count: number, opaqueCount: number): DensityLayer {
+  const density = Math.log(count) / Math.log(opaqueCount + 1);
+  return layers[Math.min(LAYER_COUNT - 1, Math.floor(density * LAYER_COUNT))];
 }
 
 /** Returns dots sized by magnitude, more opaque where their cells hold more quakes. */
@@ -44,7 +49,7 @@ export function* traceHypocenters(
 ): SlicedTask<DensityLayer[]> {
   const dots = grid.listDots();
   if (dots.length === 0) return [];
-  const maxCount = max(dots, (dot) => dot.quakeCount) ?? 1;
+  const opaqueCount = quantile(dots, OPAQUE_COUNT_QUANTILE, (dot) => dot.quakeCount) ?? 1;
   const baseRadius = getBaseRadiusInCells(dots.length) * grid.cellSide;
   const layers = createLayers(getMinDotOpacity(dots.length));
 
@@ -53,14 +58,14 @@ export function* traceHypocenters(
       const mag = decodeMagnitude(magnitudes[dot.quakeIndex]) ?? MIN_SIZED_MAGNITUDE;
       const exponent = clampNumber(mag, MIN_SIZED_MAGNITUDE, MAX_SIZED_MAGNITUDE) - BASE_MAGNITUDE;
       const radius = baseRadius * RADIUS_RATIO_PER_MAGNITUDE ** exponent;
-      layers[getLayerIndex(dot.quakeCount, maxCount)].path += traceEllipse(dot, radius);
+      getLayer(layers, dot.quakeCount, opaqueCount).path += traceEllipse(dot, radius);
     }
   }
   yield* processInSlices(dots.length, traceSlice, SLICE_DOT_COUNT);
   return layers.filter((layer) => layer.path !== '');
 }
 
-/** Returns ticks that stand on the surface, more opaque where their columns hold more quakes. */
+/** Returns ticks that stand on the surface, taller and more opaque where they hold more quakes. */
 export function traceEpicenters(
   epicenterCounts: Uint32Array,
   { horizontalDpPerKm, getBoundaryPoint }: SectionLayout,
@@ -71,7 +76,8 @@ export function traceEpicenters(
     if (count === 0) return;
     const x = column + 0.5;
     const { y } = getBoundaryPoint(x / horizontalDpPerKm, 'surfaceKm');
-    layers[getLayerIndex(count, maxCount)].path += `M${x} ${y.toFixed(1)}v${-TICK_HEIGHT}`;
+    const height = MIN_TICK_HEIGHT + (MAX_TICK_HEIGHT - MIN_TICK_HEIGHT) * Math.cbrt(count / maxCount);
+    getLayer(layers, count, maxCount).path += `M${x} ${y.toFixed(1)}v${-height.toFixed(1)}`;
   });
   return layers.filter((layer) => layer.path !== '');
 }

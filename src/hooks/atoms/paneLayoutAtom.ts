@@ -1,4 +1,0 @@
-import { paneLayoutRecord } from '../../services/panes/paneLayout';
-import { createRecordAtom } from './createRecordAtom';
-
-export const paneLayoutAtom = createRecordAtom(paneLayoutRecord);

@@ -1,0 +1,69 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { useIsUnlocked } from '../../hooks/useIsUnlocked';
+import { ThemeContext } from '../../hooks/useTheme';
+import { THEMES } from '../../styles/themes';
+import { SPACING } from '../../styles/tokens';
+
+const THUMBNAIL_HEIGHT = 118;
+
+interface ExploreTileProps {
+  title: string;
+  subtitle: string;
+  thumbnail: ComponentType;
+  onPress: () => void;
+}
+
+/** Opens a paid view. Its thumbnail draws the filtered quakes, and is dark in both themes. */
+export function ExploreTile({
+  title,
+  subtitle,
+  thumbnail: Thumbnail,
+  onPress,
+}: ExploreTileProps): ReactElement {
+  const isLocked = !useIsUnlocked();
+  return (
+    <Touchable
+      label={`${title}, ${subtitle}${isLocked ? ', locked' : ''}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Card isPadded={false} style={styles.tile}>
+        <View aria-hidden style={styles.thumbnail}>
+          <ThemeContext value={THEMES.dark}>
+            <Thumbnail />
+          </ThemeContext>
+        </View>
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText preset="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            {isLocked && <Icon icon={Lock} color="textTertiary" size="sm" />}
+          </View>
+          <AppText preset="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  thumbnail: {
+    height: THUMBNAIL_HEIGHT,
+    overflow: 'hidden',
+    backgroundColor: THEMES.dark.colors.surface,
+    pointerEvents: 'none',
+  },
+  text: { padding: SPACING.md, paddingTop: 10 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});
