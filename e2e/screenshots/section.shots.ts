@@ -38,7 +38,7 @@ defineScreenshots('explore and cross-section', async (page, captureScreen) => {
     await pressButton(page, /^Cross-Section/);
     await waitForSection(page);
     await captureScreen('cross-section');
-    await page.getByText('Depth range').scrollIntoViewIfNeeded();
+    await page.getByRole('slider', { name: 'Depth range' }).scrollIntoViewIfNeeded();
     await captureScreen('cross-section-controls');
     await lapseAccess(page);
     await captureScreen('cross-section-locked');
@@ -74,7 +74,7 @@ defineScreenshots('explore without paid access', async (page, captureScreen) => 
 defineStateScreenshots('cross-section lines', async (page, captureScreen) => {
   await openWithMonthOfQuakes(page, '/cross-section');
   await waitForSection(page);
-  await page.getByRole('img', { name: /^Cross-section/ }).click({ position: { x: 125, y: 205 } });
+  await page.getByRole('img', { name: /^Cross-section/ }).click({ position: { x: 125, y: 190 } });
   await captureScreen('cross-section-tooltip');
   await pressButton(page, 'Deselect quake');
   await page.getByRole('radio', { name: 'Kamaʻehuakanaloa' }).click();

@@ -6,13 +6,25 @@ import type { Section } from '../../services/section/buildSection';
 import { DEPTH_STOPS, MAX_SCALE_DEPTH_KM } from '../../styles/depthScale';
 import { ROCK_COLORS, SURFACE_COLORS } from '../../styles/sectionColors';
 
-const OUTLINE_PROPS = { stroke: ROCK_COLORS.boundary, strokeOpacity: 0.7, strokeDasharray: '3 3' };
+/** Dashes over a dark casing, which keeps them visible across a dense cluster. */
+function Outlines({ geology }: Pick<Section, 'geology'>): ReactElement {
+  const { boundary, mantle } = ROCK_COLORS;
+  const path = geology.bodies + geology.decollements;
+  return (
+    <>
+      <Path d={geology.bodies} fill={boundary} fillOpacity={0.05} />
+      <Path d={path} fill="none" stroke={mantle} strokeOpacity={0.55} strokeWidth={1.5} />
+      <Path d={path} fill="none" stroke={boundary} strokeOpacity={0.7} strokeDasharray="3 3" />
+    </>
+  );
+}
 
 interface SectionDrawingProps {
   section: Section;
   /** The position of the plot's origin in the parent view. */
   left: number;
   top: number;
+  hasOutlines?: boolean;
 }
 
 /** The layers, quakes and outlines of a section, clipped at the plot's sides and bottom. */
@@ -20,12 +32,12 @@ export const SectionDrawing = memo(function SectionDrawing({
   section: { layout, geology, hypocenterLayers, epicenterLayers },
   left,
   top,
+  hasOutlines = false,
 }: SectionDrawingProps): ReactElement {
   const { name: themeName, colors } = useTheme();
   const gradientId = useId();
   const { width } = layout.size;
   const height = top + layout.size.height;
-  const outlinePath = geology.bodies + geology.decollements;
 
   return (
     <Svg
@@ -63,18 +75,10 @@ export const SectionDrawing = memo(function SectionDrawing({
         stroke={SURFACE_COLORS[themeName].profile}
         strokeWidth={1.5}
       />
-      <Path d={geology.bodies} fill={ROCK_COLORS.boundary} fillOpacity={0.05} />
       {hypocenterLayers.map(({ path, opacity }, layerIndex) => (
         <Path key={layerIndex} d={path} fill={`url(#${gradientId})`} fillOpacity={opacity} />
       ))}
-      <Path
-        d={outlinePath}
-        fill="none"
-        stroke={ROCK_COLORS.mantle}
-        strokeOpacity={0.55}
-        strokeWidth={1.5}
-      />
-      <Path d={outlinePath} fill="none" {...OUTLINE_PROPS} />
+      {hasOutlines && <Outlines geology={geology} />}
     </Svg>
   );
 });

@@ -14,6 +14,8 @@ import { SectionCard } from './SectionCard';
 import { SwathSliders } from './SwathSliders';
 
 const MIN_TWO_COLUMN_WIDTH = 640;
+/** From this width, one column has the sliders beside the map, which leaves more height to the plot. */
+const MIN_CONTROL_ROW_WIDTH = 480;
 
 /** Heights in one column. Drawing trades plot for map, so that the whole island is large enough. */
 const MIN_HEIGHTS = {
@@ -29,6 +31,7 @@ function PlotWithControls({ size }: { size: Size }): ReactElement {
   const isInPane = useIsInPane();
   const [isDrawing, setIsDrawing] = useState(false);
   const hasTwoColumns = size.width >= MIN_TWO_COLUMN_WIDTH && size.width > size.height;
+  const hasControlRow = !hasTwoColumns && size.width / fontScale >= MIN_CONTROL_ROW_WIDTH;
   const minHeights = MIN_HEIGHTS[isDrawing && !hasTwoColumns ? 'drawing' : 'viewing'];
   const minPlotCardHeight = minHeights.plot + PLOT_TEXT_HEIGHT * fontScale;
   const paddingBottom = isInPane ? SPACING.xs : Math.max(insets.bottom, SPACING.md);
@@ -40,7 +43,7 @@ function PlotWithControls({ size }: { size: Size }): ReactElement {
         onDrawingChange={setIsDrawing}
         style={[styles.growing, isInPane && styles.paneMap, { minHeight: minHeights.map }]}
       />
-      <SwathSliders />
+      <View style={hasControlRow && styles.sliderColumn}><SwathSliders /></View>
     </>
   );
 
@@ -63,7 +66,7 @@ function PlotWithControls({ size }: { size: Size }): ReactElement {
         style={[styles.plotRow, !isInPane && styles.margins, { flexBasis: minPlotCardHeight }]}
       />
       <LinePicker />
-      <Card isPadded={false} style={[styles.growing, !isInPane && styles.margins]}>
+      <Card isPadded={false} style={[styles.growing, hasControlRow && styles.controlRow, !isInPane && styles.margins]}>
         {controls}
       </Card>
     </ScrollView>
@@ -96,7 +99,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
   // The panel of plans overlaps the view by its corner radius.
-  preview: { flex: 1, marginBottom: RADII.sheet, backgroundColor: 'transparent' },
+  preview: { flex: 1, paddingTop: SPACING.xl, marginBottom: RADII.sheet, backgroundColor: 'transparent' },
   content: { flexGrow: 1, gap: SPACING.sm },
   margins: { marginHorizontal: SPACING.lg },
   plotRow: { flexGrow: 4 },
@@ -104,5 +107,7 @@ const styles = StyleSheet.create({
   columnGap: { gap: SPACING.md },
   plotColumn: { flex: 2 },
   controlColumn: { flex: 1, minWidth: 260 },
-  paneMap: { marginHorizontal: SPACING.md, borderRadius: SPACING.md },
+  controlRow: { flexDirection: 'row' },
+  sliderColumn: { width: '36%', justifyContent: 'center' },
+  paneMap: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, borderRadius: SPACING.md },
 });

@@ -1,11 +1,13 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DepthLegend } from '../../components/charts/DepthLegend';
+import { QuakeTooltip } from '../../components/quakes/QuakeTooltip';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { sectionLineAtom } from '../../hooks/atoms/sectionAtoms';
+import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
@@ -17,6 +19,7 @@ import { TEXT_PRESETS } from '../../styles/typography';
 import type { Size } from '../../types/geometry';
 import type { EndpointName } from '../../types/section';
 import { PLOT_MARGINS, SectionPlot } from './SectionPlot';
+import { useSelectedHypocenter } from './useSelectedHypocenter';
 
 /** The plot size until the card is measured. A section of this size is not displayed. */
 const MIN_PLOT_SIDE = 1;
@@ -55,6 +58,8 @@ export function SectionCard({ style }: { style: StyleProp<ViewStyle> }): ReactEl
   const plotSize = getPlotSize(frameSize);
   const latestSection = useSection(useAtomValue(sectionLineAtom), plotSize);
   const section = latestSection?.layout.size.width === MIN_PLOT_SIDE ? null : latestSection;
+  const selectedQuake = useSelectedHypocenter(section)?.quake;
+  const selectQuake = useSetAtom(selectedQuakeAtom);
 
   return (
     <Card isPadded={false} style={style}>
@@ -86,6 +91,7 @@ export function SectionCard({ style }: { style: StyleProp<ViewStyle> }): ReactEl
           </AppText>
         </View>
       )}
+      {selectedQuake && <QuakeTooltip quake={selectedQuake} onClose={() => selectQuake(null)} style={styles.tooltip} />}
     </Card>
   );
 }
@@ -102,5 +108,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   skeleton: { position: 'absolute' },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // Covers the legend instead of the data.
+  tooltip: { position: 'absolute', left: 0, right: 0, bottom: 0, maxWidth: '100%', paddingVertical: 1 },
   caveats: { minHeight: 2 * TEXT_PRESETS.footnote.lineHeight },
 });

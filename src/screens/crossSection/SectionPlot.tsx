@@ -3,12 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
-import { QuakeTooltip } from '../../components/quakes/QuakeTooltip';
 import { SectionDrawing } from '../../components/section/SectionDrawing';
 import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useSettings } from '../../hooks/useSettings';
-import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { getQuake } from '../../services/catalog/getQuake';
 import { findNearestDot } from '../../services/charts/findNearestDot';
 import type { Section } from '../../services/section/buildSection';
@@ -21,6 +19,7 @@ import type { Point } from '../../types/geometry';
 import { FeatureLabel } from './FeatureLabel';
 import { SectionAxes } from './SectionAxes';
 import { SectionStatus } from './SectionStatus';
+import { useSelectedHypocenter } from './useSelectedHypocenter';
 
 /** The space for labels around the plot, in dp. */
 export const PLOT_MARGINS = { top: SKY_HEIGHT, right: SPACING.lg, bottom: 24, left: 38 };
@@ -46,12 +45,8 @@ export const SectionPlot = memo(function SectionPlot({
   const { catalog, layout, quakes, labels } = section;
   const { units } = useSettings();
   const isPreview = useIsPreview();
-  const selectedQuake = useVisibleAtomValue(selectedQuakeAtom);
   const selectQuake = useSetAtom(selectedQuakeAtom);
-  const selectedPoint =
-    !isPreview && selectedQuake?.sourceId === catalog.sourceId
-      ? locateQuake(layout, selectedQuake)
-      : null;
+  const selectedPoint = useSelectedHypocenter(section)?.point;
   const { top, right, bottom, left } = PLOT_MARGINS;
   const width = left + layout.size.width + right;
   const height = top + layout.size.height + bottom;
@@ -78,7 +73,7 @@ export const SectionPlot = memo(function SectionPlot({
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.layers}>
-            <SectionDrawing section={section} left={left} top={top} />
+            <SectionDrawing section={section} left={left} top={top} hasOutlines />
             <Svg
               width={width}
               height={height}
@@ -95,17 +90,6 @@ export const SectionPlot = memo(function SectionPlot({
         </View>
       </GestureDetector>
       {!isPreview && !selectedPoint && <SectionStatus section={section} style={PLOT_MARGINS} />}
-      {selectedQuake && selectedPoint && (
-        <View
-          style={[styles.tooltipRow, selectedPoint.y + top < height / 2 ? { bottom } : { top: 0 }]}
-        >
-          <QuakeTooltip
-            quake={selectedQuake}
-            onClose={() => selectQuake(null)}
-            style={styles.tooltip}
-          />
-        </View>
-      )}
     </>
   );
 });
@@ -113,13 +97,4 @@ export const SectionPlot = memo(function SectionPlot({
 const styles = StyleSheet.create({
   layers: { flex: 1, pointerEvents: 'none' },
   annotations: { position: 'absolute' },
-  tooltipRow: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    padding: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  tooltip: { width: '100%' },
 });

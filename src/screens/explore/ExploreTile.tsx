@@ -10,7 +10,7 @@ import { ThemeContext } from '../../hooks/useTheme';
 import { THEMES } from '../../styles/themes';
 import { SPACING } from '../../styles/tokens';
 
-const THUMBNAIL_HEIGHT = 118;
+const THUMBNAIL_HEIGHT = 120;
 
 interface ExploreTileProps {
   title: string;

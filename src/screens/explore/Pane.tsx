@@ -68,7 +68,7 @@ export function Pane({ paneId }: { paneId: PaneId }): ReactElement {
         isPadded={false}
         role="region"
         aria-label={`${EXPLORE_VIEWS[viewId].title} pane`}
-        style={styles.pane}
+        style={[styles.pane, { borderColor: theme.colors.border }]}
       >
         <PaneHeader paneId={paneId} />
         <PaneContext value>
@@ -82,7 +82,7 @@ export function Pane({ paneId }: { paneId: PaneId }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1 },
+  pane: { flex: 1, borderWidth: StyleSheet.hairlineWidth },
   header: {
     position: 'absolute',
     zIndex: 1,

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FilterPills } from '../../components/quakes/FilterPills';
 import { Pill } from '../../components/ui/Pill';
@@ -13,11 +13,15 @@ import { SPACING } from '../../styles/tokens';
 import { Pane } from './Pane';
 import { SplitView } from './SplitView';
 
+/** At the default text size; the filter pills wrap when they do not fit beside this. */
+const MIN_TITLE_ROW_WIDTH = 350;
+
 function WorkspaceHeader(): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.title}>
+      <View style={{ flexGrow: 1, flexBasis: MIN_TITLE_ROW_WIDTH * fontScale }}>
         <TabHeader
           title="Explore"
           action={
@@ -65,7 +69,6 @@ export function PaneWorkspace(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
-  title: { flexGrow: 1, flexBasis: 380 },
   links: { flexDirection: 'row', gap: SPACING.sm },
   panes: { flex: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -31,7 +31,7 @@ export function* buildSection(
   const layout = createSectionLayout(line, plotSize);
   const structures = intersectStructures(layout.projection, line.widthKm);
   const quakes = yield* projectQuakes(selection, layout);
-  const hypocenterLayers = yield* traceHypocenters(quakes.hypocenters, catalog.magnitudes);
+  const hypocenterLayers = yield* traceHypocenters(quakes.hypocenters.listDots(), catalog.magnitudes, plotSize);
   return {
     catalog,
     layout,

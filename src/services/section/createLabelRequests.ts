@@ -6,8 +6,8 @@ import { estimateLabelSize } from './positionLabels';
 import { MAX_TICK_HEIGHT } from './traceQuakes';
 
 const LABEL_GAP = 3;
-/** A narrower outline is hidden by its quakes, so a label would point at nothing. */
-const MIN_LABELLED_WIDTH = 16;
+/** A smaller outline is hidden by its quakes, so a label would point at nothing. */
+const MIN_LABELLED_SIDE = 12;
 /** Candidate positions across the available width, from its edges inward. */
 const WIDTH_FRACTIONS = [1, 0, 0.85, 0.15, 0.7, 0.3, 0.5];
 /** A surface label is centered on its leader line, or shifted by this part of its width. */
@@ -40,7 +40,7 @@ function createSurfaceRequest(
 function createBodyRequests(layout: SectionLayout, body: BodyIntersection): LabelRequest[] {
   const { x: left, y: top } = layout.getPoint(body.startKm, body.topKm);
   const { x: right, y: bottom } = layout.getPoint(body.endKm, body.bottomKm);
-  if (right - left < MIN_LABELLED_WIDTH || top > layout.size.height) return [];
+  if (Math.min(right - left, bottom - top) < MIN_LABELLED_SIDE || top > layout.size.height) return [];
   const text = body.name.replace(/ (reservoir|fault zone)$/, '\n$1');
   const { width, height } = estimateLabelSize(text);
   const x = (left + right) / 2;

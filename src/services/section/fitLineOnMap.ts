@@ -7,7 +7,7 @@ import { ENDPOINT_NAMES, getEndpoint } from './sectionLine';
 /** Clears the handles on every side, and the buttons along the bottom; in dp. */
 const MAP_INSETS = { top: 26, side: 36, bottom: 62 };
 /** Keeps enough terrain around a short line to recognize it. */
-const MIN_HALF_SPAN_DEGREES = 0.15;
+const MAX_DP_PER_DEGREE = 480;
 /** How far an endpoint may enter the insets before the map is fitted again; in dp. */
 const REFIT_TOLERANCE = 8;
 
@@ -18,12 +18,13 @@ function listEndpoints(line: LineEndpoints): Coordinates[] {
 /** Returns a projection for a map of `size` with both endpoints inside `MAP_INSETS`. */
 export function fitLineOnMap(line: LineEndpoints, size: Size): MapProjection {
   const { top, side, bottom } = MAP_INSETS;
-  const minSpanCorners = [-MIN_HALF_SPAN_DEGREES, MIN_HALF_SPAN_DEGREES].map((offset) => ({
+  const width = Math.max(1, size.width - 2 * side);
+  const height = Math.max(1, size.height - top - bottom);
+  const minSpanDegrees = Math.min(width, height) / MAX_DP_PER_DEGREE;
+  const minSpanCorners = [-minSpanDegrees / 2, minSpanDegrees / 2].map((offset) => ({
     lat: (line.startLat + line.endLat) / 2 + offset,
     lon: (line.startLon + line.endLon) / 2 + offset,
   }));
-  const width = Math.max(1, size.width - 2 * side);
-  const height = Math.max(1, size.height - top - bottom);
   const innerProjection = createMapProjection(
     computeBoundingBox([...listEndpoints(line), ...minSpanCorners], 0),
     { width, height },

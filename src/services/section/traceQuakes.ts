@@ -1,8 +1,9 @@
 import { quantile, range } from 'd3-array';
 import { scaleLog } from 'd3-scale';
+import type { Size } from '../../types/geometry';
 import type { DensityLayer } from '../../types/section';
 import type { SlicedTask } from '../../types/slicedTask';
-import type { DotGrid } from '../charts/createDotGrid';
+import type { BinnedDot } from '../charts/createDotGrid';
 import { traceEllipse } from '../charts/traceEllipse';
 import { clampNumber } from '../geometry/clampNumber';
 import { decodeMagnitude } from '../quakes/magnitude';
@@ -25,8 +26,11 @@ const MIN_TICK_HEIGHT = 3;
 export const MAX_TICK_HEIGHT = 11;
 
 // By dot count: as dots become more numerous they shrink, and isolated ones fade.
-const getBaseRadiusInCells = scaleLog([10, 1000, 6000], [1.6, 0.64, 0.42]).clamp(true);
+const getBaseRadius = scaleLog([10, 1000, 6000], [3.6, 1.5, 0.98]).clamp(true);
 const getMinDotOpacity = scaleLog([100, 1000, 6000], [0.92, 0.75, 0.5]).clamp(true);
+// By plot area in dp²: a thumbnail, a phone and a tablet.
+const getRadiusScale = scaleLog([17_000, 75_000, 350_000], [0.55, 1, 1.55]).clamp(true);
+// By the count of the fullest column.
 const getMinTickOpacity = scaleLog([1, 100], [0.8, 0.3]).clamp(true);
 
 function createLayers(minOpacity: number): DensityLayer[] {
@@ -44,13 +48,13 @@ function getLayer(layers: DensityLayer[], count: number, opaqueCount: number): D
 
 /** Returns dots sized by magnitude, more opaque where their cells hold more quakes. */
 export function* traceHypocenters(
-  grid: DotGrid,
+  dots: BinnedDot[],
   magnitudes: Int16Array,
+  plotSize: Size,
 ): SlicedTask<DensityLayer[]> {
-  const dots = grid.listDots();
   if (dots.length === 0) return [];
   const opaqueCount = quantile(dots, OPAQUE_COUNT_QUANTILE, (dot) => dot.quakeCount) ?? 1;
-  const baseRadius = getBaseRadiusInCells(dots.length) * grid.cellSide;
+  const baseRadius = getBaseRadius(dots.length) * getRadiusScale(plotSize.width * plotSize.height);
   const layers = createLayers(getMinDotOpacity(dots.length));
 
   function traceSlice(start: number, end: number): void {
