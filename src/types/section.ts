@@ -54,4 +54,6 @@ export interface LabelRequest {
 }
 
 /** The coordinates are those of the label's center. */
-export type SectionLabel = Omit<LabelRequest, 'candidates'> & Point;
+export interface SectionLabel extends Omit<LabelRequest, 'candidates'>, Point {
+  coveredQuakeCount: number;
+}

@@ -13,7 +13,11 @@ const CENTRAL_QUAKE = { lat: 19.28, lon: -155.3765, depthKm: 24, mag: 3.4 };
 /** 10.3 km from the default line, whose swath is 20 km wide. */
 const OUTLYING_QUAKE = { lat: 19.2237, lon: -155.2986 };
 
-async function openCrossSection({ quakes = [createQuake(CENTRAL_QUAKE)], savedLines = [], units = 'km' } = {}) {
+async function openCrossSection({
+  quakes = [createQuake(CENTRAL_QUAKE)],
+  savedLines = [],
+  units = 'km',
+} = {}) {
   const services = createServicesWithQuakes(quakes);
   await grantLifetimeAccess(services);
   await services.recordStore.updateRecord(savedLinesRecord, () => savedLines);
@@ -28,6 +32,8 @@ async function pressButton(name) {
 }
 
 async function performGesture(testId, events) {
+  // Gesture Handler installs the callbacks of the latest render in a timer.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 

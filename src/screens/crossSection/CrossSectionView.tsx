@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { useIsInPane } from '../../hooks/useIsInPane';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { clampNumber } from '../../services/geometry/clampNumber';
 import { RADII, SPACING } from '../../styles/tokens';
 import type { Size } from '../../types/geometry';
 import { LineMap } from './LineMap';
@@ -19,11 +20,11 @@ const MIN_CONTROL_ROW_WIDTH = 480;
 
 /** Heights in one column. Drawing trades plot for map, so that the whole island is large enough. */
 const MIN_HEIGHTS = {
-  viewing: { plot: 270, map: 176 },
-  drawing: { plot: 156, map: 290 },
+  viewing: { plot: 260, map: 176 },
+  drawing: { plot: 146, map: 290 },
 };
 /** The text above and below the plot, at the default text size. */
-const PLOT_TEXT_HEIGHT = 96;
+const PLOT_TEXT_HEIGHT = 106;
 
 function PlotWithControls({ size }: { size: Size }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -33,42 +34,37 @@ function PlotWithControls({ size }: { size: Size }): ReactElement {
   const hasTwoColumns = size.width >= MIN_TWO_COLUMN_WIDTH && size.width > size.height;
   const hasControlRow = !hasTwoColumns && size.width / fontScale >= MIN_CONTROL_ROW_WIDTH;
   const minHeights = MIN_HEIGHTS[isDrawing && !hasTwoColumns ? 'drawing' : 'viewing'];
-  const minPlotCardHeight = minHeights.plot + PLOT_TEXT_HEIGHT * fontScale;
   const paddingBottom = isInPane ? SPACING.xs : Math.max(insets.bottom, SPACING.md);
+  const cardMargins = !isInPane && styles.margins;
+  // A short pane shows the whole plot without scrolling.
+  const plotCardHeight =
+    clampNumber(size.height - PLOT_TEXT_HEIGHT, MIN_HEIGHTS.drawing.plot, minHeights.plot) +
+    PLOT_TEXT_HEIGHT * fontScale;
+  const plotStyle = hasTwoColumns
+    ? styles.plotColumn
+    : [styles.plotRow, { flexBasis: plotCardHeight }];
 
-  const controls = (
-    <>
-      <LineMap
-        isDrawing={isDrawing}
-        onDrawingChange={setIsDrawing}
-        style={[styles.growing, isInPane && styles.paneMap, { minHeight: minHeights.map }]}
-      />
-      <View style={hasControlRow && styles.sliderColumn}><SwathSliders /></View>
-    </>
-  );
-
-  if (hasTwoColumns) {
-    return (
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <LinePicker />
-        <View style={[styles.columns, !isInPane && [styles.margins, styles.columnGap]]}>
-          <SectionCard style={styles.plotColumn} />
-          <Card isPadded={false} style={styles.controlColumn}>
-            {controls}
-          </Card>
-        </View>
-      </ScrollView>
-    );
-  }
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-      <SectionCard
-        style={[styles.plotRow, !isInPane && styles.margins, { flexBasis: minPlotCardHeight }]}
-      />
-      <LinePicker />
-      <Card isPadded={false} style={[styles.growing, hasControlRow && styles.controlRow, !isInPane && styles.margins]}>
-        {controls}
-      </Card>
+    <ScrollView
+      contentContainerStyle={[hasTwoColumns ? styles.columns : styles.stack, { paddingBottom }]}
+    >
+      <SectionCard style={[cardMargins, plotStyle]} />
+      <View style={[styles.stack, hasTwoColumns && styles.controlColumn]}>
+        <LinePicker />
+        <Card
+          isPadded={false}
+          style={[styles.growing, cardMargins, hasControlRow && styles.controlRow]}
+        >
+          <LineMap
+            isDrawing={isDrawing}
+            onDrawingChange={setIsDrawing}
+            style={[styles.growing, isInPane && styles.paneMap, { minHeight: minHeights.map }]}
+          />
+          <View style={hasControlRow && styles.sliderColumn}>
+            <SwathSliders />
+          </View>
+        </Card>
+      </View>
     </ScrollView>
   );
 }
@@ -99,14 +95,18 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
   // The panel of plans overlaps the view by its corner radius.
-  preview: { flex: 1, paddingTop: SPACING.xl, marginBottom: RADII.sheet, backgroundColor: 'transparent' },
-  content: { flexGrow: 1, gap: SPACING.sm },
+  preview: {
+    flex: 1,
+    paddingTop: SPACING.xl,
+    marginBottom: RADII.sheet,
+    backgroundColor: 'transparent',
+  },
+  stack: { flexGrow: 1, gap: SPACING.sm },
   margins: { marginHorizontal: SPACING.lg },
   plotRow: { flexGrow: 4 },
   columns: { flexGrow: 1, flexDirection: 'row' },
-  columnGap: { gap: SPACING.md },
-  plotColumn: { flex: 2 },
-  controlColumn: { flex: 1, minWidth: 260 },
+  plotColumn: { flex: 2, marginRight: 0 },
+  controlColumn: { flexBasis: 0, minWidth: 340 },
   controlRow: { flexDirection: 'row' },
   sliderColumn: { width: '36%', justifyContent: 'center' },
   paneMap: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, borderRadius: SPACING.md },

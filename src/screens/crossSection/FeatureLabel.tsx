@@ -1,14 +1,25 @@
 import type { ReactElement } from 'react';
-import { Line } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 import { SvgLabel } from '../../components/charts/SvgLabel';
 import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { estimateLabelSize, LABEL_LINE_HEIGHT } from '../../services/section/positionLabels';
+import { ROCK_COLORS } from '../../styles/sectionColors';
 import { THEMES } from '../../styles/themes';
 import type { SectionLabel } from '../../types/section';
 
-export function FeatureLabel({ text, kind, x, y, target }: SectionLabel): ReactElement {
+/** Over more quakes than this, the outline of the text is not enough to read it. */
+const MAX_COUNT_WITHOUT_BACKDROP = 60;
+
+export function FeatureLabel({
+  text,
+  kind,
+  x,
+  y,
+  target,
+  coveredQuakeCount,
+}: SectionLabel): ReactElement {
   const theme = useTheme();
-  const { height } = estimateLabelSize(text);
+  const { width, height } = estimateLabelSize(text);
   const top = y - height / 2;
   const isOnRock = kind === 'structure' || kind === 'layer';
 
@@ -22,6 +33,17 @@ export function FeatureLabel({ text, kind, x, y, target }: SectionLabel): ReactE
           y2={target.y}
           stroke={theme.colors.textTertiary}
           strokeWidth={0.75}
+        />
+      )}
+      {isOnRock && coveredQuakeCount > MAX_COUNT_WITHOUT_BACKDROP && (
+        <Rect
+          x={x - width / 2}
+          y={top - 1}
+          width={width}
+          height={height + 2}
+          rx={6}
+          fill={ROCK_COLORS.mantle}
+          fillOpacity={0.72}
         />
       )}
       {text.split('\n').map((lineText, lineIndex) => (

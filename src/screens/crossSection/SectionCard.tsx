@@ -10,14 +10,12 @@ import { sectionLineAtom } from '../../hooks/atoms/sectionAtoms';
 import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSection } from '../../hooks/useSection';
-import { abbreviateEndpointDirection, describeCaveats, describeQuakeCount } from '../../services/section/describeSection';
-import { ENDPOINT_LABELS } from '../../services/section/sectionLine';
-import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../styles/tokens';
+import { describeCaveats } from '../../services/section/describeSection';
+import { RADII, SPACING } from '../../styles/tokens';
 import { TEXT_PRESETS } from '../../styles/typography';
 import type { Size } from '../../types/geometry';
-import type { EndpointName } from '../../types/section';
+import { SectionHeading } from './SectionHeading';
 import { PLOT_MARGINS, SectionPlot } from './SectionPlot';
 import { useSelectedHypocenter } from './useSelectedHypocenter';
 
@@ -32,28 +30,9 @@ function getPlotSize(frameSize: Size | null): Size {
   };
 }
 
-function EndpointCaption({ endpointName }: { endpointName: EndpointName }): ReactElement {
-  const line = useAtomValue(sectionLineAtom);
-  return (
-    <View aria-hidden style={[styles.caption, endpointName === 'end' && styles.endCaption]}>
-      <AppText preset="captionStrong" color="accent" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        {ENDPOINT_LABELS[endpointName]}
-      </AppText>
-      <AppText
-        preset="footnote"
-        color="textTertiary"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
-        {abbreviateEndpointDirection(line, endpointName)}
-      </AppText>
-    </View>
-  );
-}
-
 /** The plot of the displayed line, with its count, legend and caveats. `style` gives its height. */
 export function SectionCard({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const isPreview = useIsPreview();
-  const { state } = useQuakeSelection();
   const [frameSize, handleFrameLayout] = useLayoutSize();
   const plotSize = getPlotSize(frameSize);
   const latestSection = useSection(useAtomValue(sectionLineAtom), plotSize);
@@ -63,17 +42,7 @@ export function SectionCard({ style }: { style: StyleProp<ViewStyle> }): ReactEl
 
   return (
     <Card isPadded={false} style={style}>
-      {!isPreview && (
-        <View style={styles.header}>
-          <EndpointCaption endpointName="start" />
-          {section && state === 'ready' && (
-            <AppText preset="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-              {describeQuakeCount(section)}
-            </AppText>
-          )}
-          <EndpointCaption endpointName="end" />
-        </View>
-      )}
+      {!isPreview && <SectionHeading section={section} />}
       <View onLayout={handleFrameLayout} style={styles.frame}>
         {section ? (
           <SectionPlot section={section} />
@@ -91,24 +60,34 @@ export function SectionCard({ style }: { style: StyleProp<ViewStyle> }): ReactEl
           </AppText>
         </View>
       )}
-      {selectedQuake && <QuakeTooltip quake={selectedQuake} onClose={() => selectQuake(null)} style={styles.tooltip} />}
+      {selectedQuake && (
+        <QuakeTooltip
+          quake={selectedQuake}
+          onClose={() => selectQuake(null)}
+          style={styles.tooltip}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-  },
-  caption: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  endCaption: { flexDirection: 'row-reverse' },
   frame: { flex: 1, overflow: 'hidden' },
   skeleton: { position: 'absolute' },
-  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
   // Covers the legend instead of the data.
-  tooltip: { position: 'absolute', left: 0, right: 0, bottom: 0, maxWidth: '100%', paddingVertical: 1 },
+  tooltip: {
+    position: 'absolute',
+    left: SPACING.xs,
+    right: SPACING.xs,
+    bottom: SPACING.xs,
+    maxWidth: '100%',
+    borderRadius: RADII.card - SPACING.xs,
+  },
   caveats: { minHeight: 2 * TEXT_PRESETS.footnote.lineHeight },
 });

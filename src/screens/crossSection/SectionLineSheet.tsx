@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
@@ -9,6 +9,7 @@ import { TextField } from '../../components/ui/TextField';
 import { savedLinesAtom, sectionLineAtom } from '../../hooks/atoms/sectionAtoms';
 import { useServices } from '../../hooks/DependencyContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsUnlocked } from '../../hooks/useIsUnlocked';
 import type { LineFields, LineFormValues } from '../../services/section/lineForm';
 import { PRESET_LINES } from '../../services/section/presetLines';
 import { ENDPOINT_LABELS, ENDPOINT_NAMES } from '../../services/section/sectionLine';
@@ -48,6 +49,7 @@ function LineField({ control, name, ...fieldProps }: LineFieldProps): ReactEleme
 /** Names, saves and deletes the displayed line. Its coordinates can be typed instead of dragged. */
 export function SectionLineSheet(): ReactElement {
   const navigation = useAppNavigation();
+  const isUnlocked = useIsUnlocked();
   const { createUuid } = useServices();
   const { saveLine, deleteLine } = useSavedLineActions();
   // Saving and deleting change both atoms, but the sheet keeps its content while it closes.
@@ -57,6 +59,10 @@ export function SectionLineSheet(): ReactElement {
   const otherLines = [...PRESET_LINES, ...savedLines.filter(({ id }) => id !== line.id)];
   const { control, handleSubmit, formState } = useLineForm(line, otherLines);
   const [id] = useState(() => savedLine?.id ?? createUuid());
+
+  useEffect(() => {
+    if (!isUnlocked) navigation.popTo('CrossSection');
+  }, [isUnlocked, navigation]);
 
   function closeIfStored(isStored: boolean): void {
     if (isStored && navigation.isFocused()) navigation.goBack();

@@ -10,7 +10,6 @@ import { useSettings } from '../../hooks/useSettings';
 import { getQuake } from '../../services/catalog/getQuake';
 import { findNearestDot } from '../../services/charts/findNearestDot';
 import type { Section } from '../../services/section/buildSection';
-import { locateQuake } from '../../services/section/createSectionLayout';
 import { describeSection, getStrongestQuake } from '../../services/section/describeSection';
 import { SKY_HEIGHT } from '../../services/section/positionLabels';
 import { THEMES } from '../../styles/themes';
@@ -47,6 +46,9 @@ export const SectionPlot = memo(function SectionPlot({
   const isPreview = useIsPreview();
   const selectQuake = useSetAtom(selectedQuakeAtom);
   const selectedPoint = useSelectedHypocenter(section)?.point;
+  const hasStatus = quakes.swathCount === 0 && !isPreview;
+  // The status card would cover the labels below the surface.
+  const visibleLabels = hasStatus ? labels.filter((label) => label.target) : labels;
   const { top, right, bottom, left } = PLOT_MARGINS;
   const width = left + layout.size.width + right;
   const height = top + layout.size.height + bottom;
@@ -81,7 +83,7 @@ export const SectionPlot = memo(function SectionPlot({
               style={styles.annotations}
             >
               <SectionAxes layout={layout} />
-              {labels.map((label, labelIndex) => (
+              {visibleLabels.map((label, labelIndex) => (
                 <FeatureLabel key={labelIndex} {...label} />
               ))}
               {selectedPoint && <SelectionRing {...selectedPoint} />}
@@ -89,7 +91,7 @@ export const SectionPlot = memo(function SectionPlot({
           </View>
         </View>
       </GestureDetector>
-      {!isPreview && !selectedPoint && <SectionStatus section={section} style={PLOT_MARGINS} />}
+      {hasStatus && <SectionStatus style={PLOT_MARGINS} />}
     </>
   );
 });

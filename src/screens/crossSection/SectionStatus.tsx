@@ -1,19 +1,10 @@
-import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SparseViewPrompt } from '../../components/quakes/SparseViewPrompt';
 import { AppText } from '../../components/ui/AppText';
-import { Pill } from '../../components/ui/Pill';
 import { TextButton, type LabelledAction } from '../../components/ui/TextButton';
-import { filterAtom } from '../../hooks/atoms/sourceAtoms';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSelectionMessage } from '../../hooks/useSelectionMessage';
 import { ThemeContext } from '../../hooks/useTheme';
-import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
-import { isInRegion } from '../../services/geometry/regions';
-import { VOLCANOES } from '../../services/geometry/volcanoes';
-import type { Section } from '../../services/section/buildSection';
-import { isInSwath } from '../../services/section/createLineProjection';
 import { THEMES } from '../../styles/themes';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../styles/tokens';
 
@@ -42,47 +33,20 @@ function StatusCard({ title, message, action }: StatusCardProps): ReactElement {
   );
 }
 
-function StatusContent({ section: { layout, quakes } }: { section: Section }): ReactElement {
+function StatusContent(): ReactElement {
   const { state } = useQuakeSelection();
   const selectionMessage = useSelectionMessage();
-  const { region } = useVisibleAtomValue(filterAtom);
-  const changeFilter = useSetAtom(filterAtom);
-  const seamount = VOLCANOES.kamaehuakanaloa;
-  const omitsSeamount =
-    isInSwath(layout.projection, layout.line.widthKm, seamount) && !isInRegion(seamount, region);
-
   if (state === 'loading') return <StatusCard title="Loading earthquakes…" />;
   if (selectionMessage) return <StatusCard {...selectionMessage} />;
-  if (omitsSeamount) {
-    return (
-      <Pill
-        text={`Include ${seamount.name}’s quakes`}
-        onPress={() => changeFilter({ region: 'bigIslandLoihi' })}
-      />
-    );
-  }
-  return (
-    <>
-      {quakes.swathCount === 0 && (
-        <StatusCard title="No quakes in this swath" message="Widen it or move the line." />
-      )}
-      <SparseViewPrompt />
-    </>
-  );
+  return <StatusCard title="No quakes in this swath" message="Widen it or move the line." />;
 }
 
-interface SectionStatusProps {
-  section: Section;
-  /** The offsets of the plot from the edges of the parent view. */
-  style: StyleProp<ViewStyle>;
-}
-
-/** Explains a plot that has few or no quakes, and offers the change that adds some. */
-export function SectionStatus({ section, style }: SectionStatusProps): ReactElement {
+/** Says why a plot has no quakes. `style` gives the plot's offsets within the parent view. */
+export function SectionStatus({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   return (
     <View style={[styles.overlay, style]}>
       <ThemeContext value={THEMES.dark}>
-        <StatusContent section={section} />
+        <StatusContent />
       </ThemeContext>
     </View>
   );
@@ -93,7 +57,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },

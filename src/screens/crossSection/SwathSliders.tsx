@@ -10,7 +10,7 @@ import { MAX_DEPTH_LIMITS_KM, SWATH_WIDTH_LIMITS_KM } from '../../services/secti
 import { SPACING } from '../../styles/tokens';
 
 /** At the default text size; the sliders stack when two of them do not fit. */
-const MIN_SLIDER_WIDTH = 136;
+const MIN_SLIDER_WIDTH = 130;
 
 interface DistanceSliderProps {
   label: string;
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   sliders: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xl,
+    columnGap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },

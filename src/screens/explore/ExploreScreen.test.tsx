@@ -67,7 +67,9 @@ describe('on a large screen', () => {
 
     await pressButton(/30 days/, getPane('Cross-Section'));
 
-    expect(await getPane('Quake List').findByRole('button', { name: /^Magnitude 2.0/ })).toBeVisible();
+    expect(
+      await getPane('Quake List').findByRole('button', { name: /^Magnitude 2.0/ }),
+    ).toBeVisible();
   });
 
   it('highlights a quake in the other pane when its marker is tapped', async () => {
@@ -105,7 +107,9 @@ describe('on a large screen', () => {
 
     await restartApp(services, { path: 'explore' });
 
-    expect(screen.getByLabelText('Pane divider')).toHaveAccessibilityValue({ text: 'Left pane 55%' });
+    expect(screen.getByLabelText('Pane divider')).toHaveAccessibilityValue({
+      text: 'Left pane 55%',
+    });
   });
 
   it('hides the other pane while one is maximized', async () => {

@@ -72,9 +72,7 @@ export function Pane({ paneId }: { paneId: PaneId }): ReactElement {
       >
         <PaneHeader paneId={paneId} />
         <PaneContext value>
-          <SafeAreaInsetsContext value={PANE_INSETS}>
-            {PANE_CONTENTS[viewId]}
-          </SafeAreaInsetsContext>
+          <SafeAreaInsetsContext value={PANE_INSETS}>{PANE_CONTENTS[viewId]}</SafeAreaInsetsContext>
         </PaneContext>
       </Card>
     </ThemeContext>

@@ -40,7 +40,11 @@ export function createDefaultLayout(isUnlocked: boolean): PaneLayout {
 }
 
 /** Shows a view in a pane. If the other pane has that view, the two exchange theirs. */
-export function assignPaneView(viewIds: PaneLayout['viewIds'], paneId: PaneId, viewId: PaneViewId): PaneLayout['viewIds'] {
+export function assignPaneView(
+  viewIds: PaneLayout['viewIds'],
+  paneId: PaneId,
+  viewId: PaneViewId,
+): PaneLayout['viewIds'] {
   const assignedIds = { ...viewIds, [paneId]: viewId };
   if (assignedIds.first !== assignedIds.second) return assignedIds;
   return { first: viewIds.second, second: viewIds.first };

@@ -31,7 +31,11 @@ export function* buildSection(
   const layout = createSectionLayout(line, plotSize);
   const structures = intersectStructures(layout.projection, line.widthKm);
   const quakes = yield* projectQuakes(selection, layout);
-  const hypocenterLayers = yield* traceHypocenters(quakes.hypocenters.listDots(), catalog.magnitudes, plotSize);
+  const hypocenterLayers = yield* traceHypocenters(
+    quakes.hypocenters.listDots(),
+    catalog.magnitudes,
+    plotSize,
+  );
   return {
     catalog,
     layout,

@@ -30,7 +30,9 @@ function createSurfaceRequest(
   const target = layout.getBoundaryPoint(alongKm, 'surfaceKm');
   const candidates = SURFACE_SHIFTS.map((shift) => {
     const x = clampNumber(target.x + shift * width, width / 2, layout.size.width - width / 2);
-    const groundYs = sampleUnderLabel(x, width, (edgeX) => getBoundaryY(layout, edgeX, 'surfaceKm'));
+    const groundYs = sampleUnderLabel(x, width, (edgeX) =>
+      getBoundaryY(layout, edgeX, 'surfaceKm'),
+    );
     const baseY = Math.min(layout.getPoint(0, 0).y, ...groundYs);
     return { x, y: baseY - MAX_TICK_HEIGHT - LABEL_GAP - height / 2 };
   });
@@ -40,15 +42,16 @@ function createSurfaceRequest(
 function createBodyRequests(layout: SectionLayout, body: BodyIntersection): LabelRequest[] {
   const { x: left, y: top } = layout.getPoint(body.startKm, body.topKm);
   const { x: right, y: bottom } = layout.getPoint(body.endKm, body.bottomKm);
-  if (Math.min(right - left, bottom - top) < MIN_LABELLED_SIDE || top > layout.size.height) return [];
+  if (Math.min(right - left, bottom - top) < MIN_LABELLED_SIDE || top > layout.size.height)
+    return [];
   const text = body.name.replace(/ (reservoir|fault zone)$/, '\n$1');
   const { width, height } = estimateLabelSize(text);
   const x = (left + right) / 2;
   const y = (top + bottom) / 2;
   const candidates = [
     { x, y: bottom + height / 2 + LABEL_GAP },
-    { x: right + width / 2, y },
-    { x: left - width / 2, y },
+    { x: right + width / 2 + LABEL_GAP, y },
+    { x: left - width / 2 - LABEL_GAP, y },
     { x, y: top - height / 2 - LABEL_GAP },
   ].filter((center) => center.y - height / 2 > getBoundaryY(layout, center.x, 'surfaceKm'));
   return [{ text, kind: 'structure', candidates }];

@@ -20,8 +20,13 @@ function describeEndpointDirection(line: LineEndpoints, endpointName: EndpointNa
 }
 
 /** Example: `SW`. */
-export function abbreviateEndpointDirection(line: LineEndpoints, endpointName: EndpointName): string {
-  return describeEndpointDirection(line, endpointName).replace(/north|south|east|west/g, (word) => word[0].toUpperCase());
+export function abbreviateEndpointDirection(
+  line: LineEndpoints,
+  endpointName: EndpointName,
+): string {
+  return describeEndpointDirection(line, endpointName).replace(/north|south|east|west/g, (word) =>
+    word[0].toUpperCase(),
+  );
 }
 
 export function getStrongestQuake({ catalog, quakes }: Section): Quake | null {

@@ -8,7 +8,7 @@ export const LABEL_LINE_HEIGHT = 13;
 export const SKY_HEIGHT = 30;
 
 /** The mean glyph width of the label font, in dp. */
-const CHARACTER_WIDTH = 6;
+const CHARACTER_WIDTH = 6.2;
 const HORIZONTAL_PADDING = 5;
 
 /** A line feed in `text` starts a new line. */
@@ -54,11 +54,12 @@ export function positionLabels(
     const size = estimateLabelSize(request.text);
     const freeCandidates = candidates
       .filter((center) => isInsidePlot(center, size, plotSize))
-      .map((center) => ({ ...request, ...center }))
+      .map(({ x, y }) => {
+        const topLeft = { x: x - size.width / 2, y: y - size.height / 2 };
+        return { ...request, x, y, coveredQuakeCount: hypocenters.countQuakes(topLeft, size) };
+      })
       .filter((candidate) => !labels.some((label) => doLabelsOverlap(candidate, label)));
-    const bestCandidate = least(freeCandidates, ({ x, y }) =>
-      hypocenters.countQuakes({ x: x - size.width / 2, y: y - size.height / 2 }, size),
-    );
+    const bestCandidate = least(freeCandidates, (candidate) => candidate.coveredQuakeCount);
     if (bestCandidate) labels.push(bestCandidate);
   }
   return labels;

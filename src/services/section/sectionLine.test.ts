@@ -27,7 +27,9 @@ describe('moveEndpoint', () => {
   });
 
   it('ignores a move onto the other endpoint', () => {
-    expect(moveEndpoint(DEFAULT_LINE, 'start', getEndpoint(DEFAULT_LINE, 'end'))).toBe(DEFAULT_LINE);
+    expect(moveEndpoint(DEFAULT_LINE, 'start', getEndpoint(DEFAULT_LINE, 'end'))).toBe(
+      DEFAULT_LINE,
+    );
   });
 });
 

@@ -80,7 +80,8 @@ export function traceEpicenters(
     if (count === 0) return;
     const x = column + 0.5;
     const { y } = getBoundaryPoint(x / horizontalDpPerKm, 'surfaceKm');
-    const height = MIN_TICK_HEIGHT + (MAX_TICK_HEIGHT - MIN_TICK_HEIGHT) * Math.cbrt(count / maxCount);
+    const height =
+      MIN_TICK_HEIGHT + (MAX_TICK_HEIGHT - MIN_TICK_HEIGHT) * Math.cbrt(count / maxCount);
     getLayer(layers, count, maxCount).path += `M${x} ${y.toFixed(1)}v${-height.toFixed(1)}`;
   });
   return layers.filter((layer) => layer.path !== '');
