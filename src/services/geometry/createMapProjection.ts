@@ -15,7 +15,7 @@ export interface MapProjection {
 }
 
 /** Returns `lon` in [-180, 180). */
-export function wrapLongitude(lon: number): number {
+function wrapLongitude(lon: number): number {
   return ((((lon + 180) % 360) + 360) % 360) - 180;
 }
 

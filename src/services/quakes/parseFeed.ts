@@ -5,7 +5,7 @@ import { parseQuakeFeature } from './parseQuakeFeature';
 /** The `sourceId` of every quake from a live feed. */
 export const LIVE_SOURCE_ID = 'usgs';
 
-export const FEED_FAMILIES = ['all', '2.5', 'significant'] as const;
+const FEED_FAMILIES = ['all', '2.5', 'significant'] as const;
 
 const feedSchema = z.object({
   type: z.literal('FeatureCollection'),
