@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 import { createQuake } from '../../dev/factories/createQuake';
+import { simulateQuakes } from '../../dev/factories/simulateQuakes';
+import { liveViewRecord } from '../../src/services/storage/liveViewRecord';
+import { MINUTE_MS } from '../../src/services/time/durations';
 import { FEED_URL_PATTERN, routeQuakes } from '../support/network';
 import { grantLifetimeAccess } from '../support/paidAccess';
 import { dragScene, waitForScene } from '../support/sceneGestures';
+import { seedRecord } from '../support/storage';
 import { defineScreenshots, defineStateScreenshots } from './defineScreenshots';
+
+const VOXEL_QUAKE_COUNT = 8000;
 
 async function seekSlider(page: Page, name: string, ratio: number) {
   const slider = page.getByRole('slider', { name });
@@ -33,9 +39,14 @@ defineScreenshots('3D views', async (page, captureScreen) => {
 
 defineStateScreenshots('3D voxels and guides', async (page, captureScreen) => {
   await grantLifetimeAccess(page);
-  await page.goto('/source');
-  await page.getByRole('radio', { name: /^Download larger/ }).click();
-  await page.getByRole('button', { name: 'View earthquakes' }).click();
+  await routeQuakes(
+    page,
+    simulateQuakes(VOXEL_QUAKE_COUNT).map((quake, index) => ({
+      ...quake,
+      time: Date.now() - index * 5 * MINUTE_MS,
+    })),
+  );
+  await seedRecord(page, liveViewRecord, { sourceId: 'all', region: 'hawaii', range: 'd30' });
   await page.goto('/cloud');
   await waitForScene(page);
   await captureScreen('cloud-grouped');

@@ -3,6 +3,9 @@ import { DEPTH_STOPS, MAX_SCALE_DEPTH_KM } from './depthScale';
 import { MAGNITUDE_STYLES } from './magnitudeScale';
 import { THEMES } from './themes';
 
+/** Close to the backdrop's color, so that it shows only over terrain and quakes. */
+export const SCENE_LABEL_BACKGROUND = '#101B26B8';
+
 /** The 3D scenes are dark in both themes. */
 export const SCENE_PALETTE: ScenePalette = {
   background: THEMES.dark.colors.background,
@@ -10,7 +13,7 @@ export const SCENE_PALETTE: ScenePalette = {
   ocean: '#17405F',
   atmosphere: '#4FA8E0',
   lowland: '#2F5F5E',
-  highland: '#9DB8B4',
+  highland: '#96BFBA',
   continent: '#38504A',
   contour: '#B5E6DE',
   coastline: '#93DBD0',

@@ -13,7 +13,7 @@ import { SceneImage } from './SceneImage';
 import { SceneOverlay } from './SceneOverlay';
 
 /** The part of the notes and Reset View row that the opening view stays clear of. */
-const FOOTER_HEIGHT = 40;
+const FOOTER_HEIGHT = 28;
 
 export interface SceneContent {
   space: SceneSpace;
@@ -66,7 +66,7 @@ export function InteractiveScene({
       <SceneImage
         baseFrame={baseFrame}
         cameraValues={cameraValues}
-        highlightedQuake={isPreview ? null : highlightedQuake}
+        highlightedQuake={highlightedQuake}
         topInset={top}
       />
       <SceneGestureArea

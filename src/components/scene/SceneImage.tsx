@@ -4,6 +4,7 @@ import { filterAtom } from '../../hooks/atoms/sourceAtoms';
 import { useDeviceComponents } from '../../hooks/DependencyContext';
 import { useCameraState, type CameraValues } from '../../hooks/scene/useCameraValues';
 import { useIsSceneActive } from '../../hooks/scene/useIsSceneActive';
+import { useIsPreview } from '../../hooks/useIsPreview';
 import { useTheme } from '../../hooks/useTheme';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { createSceneProjection } from '../../services/scene/createSceneProjection';
@@ -29,13 +30,15 @@ export function SceneImage({
 }: SceneImageProps): ReactElement {
   const { SceneCanvas } = useDeviceComponents();
   const { colors } = useTheme();
+  const isPreview = useIsPreview();
   const isActive = useIsSceneActive();
   const { region } = useVisibleAtomValue(filterAtom);
   const { space, viewport, appearance } = baseFrame;
   const camera = useCameraState(cameraValues, space.openingCamera);
   const frame = useMemo(() => ({ ...baseFrame, camera }), [baseFrame, camera]);
   const projection = createSceneProjection(space, camera, viewport);
-  const labels = layOutLabels(listLabelAnchors(frame, region, projection), viewport, topInset);
+  const labelAnchors = isPreview ? [] : listLabelAnchors(frame, region, projection);
+  const labels = layOutLabels(labelAnchors, viewport, topInset);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.image]}>
@@ -48,7 +51,7 @@ export function SceneImage({
         {labels.map((label) => (
           <SceneLabelView key={label.text} {...label} />
         ))}
-        {highlightedQuake && (
+        {highlightedQuake && !isPreview && (
           <QuakeHighlight
             hypocenter={highlightedQuake}
             projection={projection}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { LABEL_HEIGHT, type SceneLabel } from '../../services/scene/layOutLabels';
 import { applyOpacity } from '../../styles/applyOpacity';
+import { SCENE_LABEL_BACKGROUND } from '../../styles/scenePalette';
 import { AppText } from '../ui/AppText';
 import { LineSegment } from './LineSegment';
 
@@ -11,7 +12,6 @@ export function SceneLabelView({ text, x, y, width, leaderLength }: SceneLabel):
   const { colors } = useTheme();
   const isLandmark = leaderLength > 0;
   const transform = [{ translateX: x - width / 2 }, { translateY: y - LABEL_HEIGHT }];
-  const backgroundColor = applyOpacity(colors.background, 0.55);
   return (
     <>
       {isLandmark && (
@@ -22,7 +22,7 @@ export function SceneLabelView({ text, x, y, width, leaderLength }: SceneLabel):
         />
       )}
       <View style={[styles.box, { width, transform }]}>
-        <View style={[styles.background, { backgroundColor }]}>
+        <View style={styles.background}>
           <AppText
             preset="label"
             color={isLandmark ? 'text' : 'textSecondary'}
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     height: LABEL_HEIGHT,
     paddingHorizontal: 5,
     borderRadius: LABEL_HEIGHT / 2,
+    backgroundColor: SCENE_LABEL_BACKGROUND,
   },
 });

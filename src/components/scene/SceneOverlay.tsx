@@ -32,7 +32,8 @@ function GlobePrompt({ outsideCount }: { outsideCount: number }): ReactElement |
   if (outsideCount === 0) return null;
   return (
     <Pill
-      text={`${formatInteger(outsideCount)} beyond the island · Open Globe`}
+      text={`${formatInteger(outsideCount)} more on the Globe`}
+      label={`${formatInteger(outsideCount)} more on the Globe, beyond the island`}
       leading={<Icon icon={Globe} color="accent" size="sm" />}
       onPress={() => navigation.navigate('Globe')}
       style={styles.prompt}
@@ -40,7 +41,7 @@ function GlobePrompt({ outsideCount }: { outsideCount: number }): ReactElement |
   );
 }
 
-/** The tooltip or prompts at the top of a scene, and its notes and Reset View at the bottom. */
+/** The tooltip at the top of a scene, and its prompts, notes and Reset View at the bottom. */
 export function SceneOverlay({
   spaceId,
   pointCloud,
@@ -53,20 +54,17 @@ export function SceneOverlay({
   const setSelectedQuake = useSetAtom(selectedQuakeAtom);
   return (
     <View style={[styles.overlay, insets]}>
-      <View style={styles.header}>
-        {highlightedQuake ? (
-          <QuakeTooltip
-            quake={highlightedQuake}
-            detail={describePoint(highlightedQuake, groupCount, units)}
-            onClose={() => setSelectedQuake(null)}
-            style={styles.tooltip}
-          />
-        ) : (
-          <>
-            <SparseViewPrompt style={styles.prompt} />
-            <GlobePrompt outsideCount={pointCloud?.outsideCount ?? 0} />
-          </>
-        )}
+      {highlightedQuake && (
+        <QuakeTooltip
+          quake={highlightedQuake}
+          detail={describePoint(highlightedQuake, groupCount, units)}
+          onClose={() => setSelectedQuake(null)}
+          style={styles.tooltip}
+        />
+      )}
+      <View style={styles.prompts}>
+        <SparseViewPrompt style={styles.prompt} />
+        <GlobePrompt outsideCount={pointCloud?.outsideCount ?? 0} />
       </View>
       <View style={styles.footer}>
         <SceneNotes notes={listSceneNotes(spaceId, pointCloud)} />
@@ -79,19 +77,17 @@ export function SceneOverlay({
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
+  tooltip: { alignSelf: 'center', width: '100%' },
+  prompts: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  tooltip: { flex: 1 },
   prompt: { maxWidth: '100%' },
   footer: {
     flexDirection: 'row',

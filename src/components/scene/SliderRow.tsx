@@ -2,9 +2,10 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../styles/tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, RADII, SPACING } from '../../styles/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { Skeleton } from '../ui/Skeleton';
 
 interface SliderRowProps {
   title: string;
@@ -28,10 +29,21 @@ export function SliderRow({ title, detail, playback, children }: SliderRowProps)
       )}
       <View style={styles.slider}>
         <View style={styles.captions}>
-          <AppText preset="bodyStrong" style={styles.caption}>
+          {/* One line, because a change of height during playback would resize the scene. */}
+          <AppText
+            preset="bodyStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.caption, styles.title]}
+          >
             {title}
           </AppText>
-          <AppText preset="caption" color="textSecondary" style={styles.caption}>
+          <AppText
+            preset="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.caption}
+          >
             {detail}
           </AppText>
         </View>
@@ -41,9 +53,22 @@ export function SliderRow({ title, detail, playback, children }: SliderRowProps)
   );
 }
 
+export function SliderRowSkeleton(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={MIN_TOUCH_TARGET} height={MIN_TOUCH_TARGET} radius={RADII.pill} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="55%" height={14} />
+        <Skeleton height={4} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   slider: { flex: 1 },
+  skeletonLines: { flex: 1, height: 57, gap: SPACING.lg, paddingTop: SPACING.xs },
   captions: {
     flexDirection: 'row',
     alignItems: 'baseline',
@@ -52,5 +77,6 @@ const styles = StyleSheet.create({
     // The slider's touch target is much taller than its track.
     marginBottom: -SPACING.sm,
   },
-  caption: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  title: { flexShrink: 1 },
+  caption: { fontVariant: ['tabular-nums'] },
 });

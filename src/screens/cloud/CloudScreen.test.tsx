@@ -115,7 +115,7 @@ it('offers the Globe for quakes outside the terrain', async () => {
   }));
   await renderScene(services, 'cloud');
 
-  await pressButton('1 beyond the island · Open Globe');
+  await pressButton(/^1 more on the Globe/);
 
   expect(screen.getByRole('heading', { name: 'Globe' })).toBeOnTheScreen();
 });

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { SliderRow } from '../../components/scene/SliderRow';
+import { SliderRow, SliderRowSkeleton } from '../../components/scene/SliderRow';
 import { AppText } from '../../components/ui/AppText';
-import { Skeleton } from '../../components/ui/Skeleton';
 import { Slider } from '../../components/ui/Slider';
 import { formatCount } from '../../services/formatting/formatNumber';
 import { formatStepTime } from '../../services/scene/describeScene';
 import { LAST_TIME_STEP } from '../../services/scene/timeSteps';
-import { RADII } from '../../styles/tokens';
 import type { PointCloud } from '../../types/scene';
 import type { TimePlayback } from './useTimePlayback';
-
-const ROW_HEIGHT = 57;
 
 interface TimeControlProps {
   pointCloud: PointCloud | null;
@@ -18,7 +14,7 @@ interface TimeControlProps {
 }
 
 export function TimeControl({ pointCloud, playback }: TimeControlProps): ReactElement {
-  if (pointCloud === null) return <Skeleton height={ROW_HEIGHT} radius={RADII.button} />;
+  if (pointCloud === null) return <SliderRowSkeleton />;
   if (pointCloud.drawnCount === 0) {
     return <AppText preset="bodyStrong">No quakes to show beneath the island</AppText>;
   }

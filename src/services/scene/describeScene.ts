@@ -44,6 +44,7 @@ export function describePoint({ depthKm }: Quake, quakeCount: number, units: Uni
 /** States how the picture differs from the data. */
 export function listSceneNotes(spaceId: SceneSpaceId, pointCloud: PointCloud | null): string[] {
   const notes: string[] = [];
+  if (pointCloud === null) notes.push('Loading earthquakes…');
   if (pointCloud?.isGrouped) notes.push(GROUPING_NOTES[spaceId]);
   if (pointCloud && pointCloud.unknownDepthCount > 0) {
     notes.push(`${formatInteger(pointCloud.unknownDepthCount)} of unknown depth not shown`);
@@ -54,10 +55,10 @@ export function listSceneNotes(spaceId: SceneSpaceId, pointCloud: PointCloud | n
   return notes;
 }
 
-/** Example: `Feb 9, 2024`, or `Feb 9, 10:06 AM` (HST) when `timeWindow` is about a week or less. */
+/** Example: `Feb 9, 2024`, or `Feb 9, 22:06` (HST) when `timeWindow` is about a week or less. */
 export function formatStepTime(timeStep: number, timeWindow: TimeWindow): string {
   const time = getStepTime(timeStep, timeWindow);
   return timeWindow.end - timeWindow.start > MAX_TIME_OF_DAY_WINDOW_MS
     ? formatDate(time)
-    : formatHst(time, 'MMM D, h:mm A');
+    : formatHst(time, 'MMM D, HH:mm');
 }

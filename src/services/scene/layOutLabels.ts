@@ -4,7 +4,7 @@ export const LABEL_HEIGHT = 16;
 /** An upper estimate of the mean character width at the labels' fixed font size, in dp. */
 const CHARACTER_WIDTH = 6.5;
 const LABEL_PADDING = 16;
-const MIN_LEADER_LENGTH = 22;
+const MIN_LEADER_LENGTH = 18;
 /** A label rises this many dp per dp of horizontal approach to another, so it never jumps. */
 const AVOIDANCE_SLOPE = 1.5;
 

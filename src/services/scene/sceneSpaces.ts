@@ -5,14 +5,14 @@ import { REGIONS } from '../geometry/regions';
 export const ISLAND_SPACE: SceneSpace = {
   id: 'island',
   bbox: terrainBbox,
-  frameSize: { width: 184, height: 200 },
+  frameSize: { width: 184, height: 204 },
   // From the south-southeast, where Kīlauea, its south flank and Pāhala do not hide each other.
   openingCamera: {
     azimuthDegrees: 20,
     elevationDegrees: 21,
     distance: 700,
     targetX: 0,
-    targetY: -54,
+    targetY: -50,
     targetZ: 0,
   },
   minDistance: 90,

@@ -45,7 +45,7 @@ const fragmentShader = /* glsl */ `
     float minorContour = getContourCoverage(0.25) * step(0.1, vElevationKm);
 
     vec3 landColor = mix(lowlandColor, highlandColor, smoothstep(-0.9, 4.6, vElevationKm));
-    vec4 land = vec4(landColor * (0.35 + 0.95 * light), 1.0) * 0.62;
+    vec4 land = vec4(landColor * (0.42 + 0.92 * light), 1.0) * 0.62;
     land = mix(land, vec4(contourColor, 1.0), 0.2 * minorContour + 0.14 * majorContour + 0.16 * rim);
 
     float edgeFade = 1.0 - smoothstep(0.72, 0.99, length(vPosition.xz) / radiusKm);
