@@ -52,6 +52,9 @@ export async function tapHypocenter(hypocenter: Hypocenter): Promise<void> {
   const { space, camera, viewport, appearance } = getSceneFrame();
   const projection = createSceneProjection(space, camera, viewport);
   const position = projection.projectHypocenter(hypocenter, appearance.depthExaggeration);
-  fireGestureHandler(getByGestureTestId('scene-tap'), [{ ...position }]);
+  fireGestureHandler(getByGestureTestId('scene-tap'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, ...position },
+  ]);
   await advanceScene();
 }
