@@ -1,3 +1,4 @@
+import { atom } from 'jotai';
 import { useCallback } from 'react';
 import { indexPlaceNames } from '../services/catalog/indexPlaceNames';
 import type { QuakeCatalog } from '../types/catalog';
@@ -6,6 +7,8 @@ import { historicViewAtom } from './atoms/sourceAtoms';
 import { useSlicedResult } from './useSlicedResult';
 import { useVisibleAtomValue } from './useVisibleAtomValue';
 
+const historicCatalogAtom = atom((get) => get(historicViewAtom)?.catalog);
+
 function* prepareSearch(catalog: QuakeCatalog | undefined): SlicedTask<true> {
   if (catalog) yield* indexPlaceNames(catalog.text.placeName);
   return true;
@@ -13,6 +16,7 @@ function* prepareSearch(catalog: QuakeCatalog | undefined): SlicedTask<true> {
 
 /** Indexes a historic source's place names in slices. Until that ends, a search would block. */
 export function useIsSearchReady(): boolean {
-  const catalog = useVisibleAtomValue(historicViewAtom)?.catalog;
-  return useSlicedResult(useCallback(() => prepareSearch(catalog), [catalog])) ?? false;
+  const catalog = useVisibleAtomValue(historicCatalogAtom);
+  const createTask = useCallback(() => prepareSearch(catalog), [catalog]);
+  return useSlicedResult(createTask) !== null;
 }
