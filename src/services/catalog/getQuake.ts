@@ -8,7 +8,6 @@ import { getRowText } from './textColumn';
 export function getQuake(catalog: QuakeCatalog, quakeIndex: number): Quake {
   const depthKm = catalog.depthsKm[quakeIndex];
   return {
-    ...decodeQuakeText((columnName) => getRowText(catalog.text[columnName], quakeIndex)),
     time: catalog.times[quakeIndex],
     updated: catalog.updatedTimes[quakeIndex],
     lat: catalog.lats[quakeIndex],
@@ -16,5 +15,7 @@ export function getQuake(catalog: QuakeCatalog, quakeIndex: number): Quake {
     depthKm: Number.isNaN(depthKm) ? null : depthKm,
     mag: decodeMagnitude(catalog.magnitudes[quakeIndex]),
     sourceId: catalog.sourceId,
+    // A leading spread would double the time of an export without a JIT.
+    ...decodeQuakeText((columnName) => getRowText(catalog.text[columnName], quakeIndex)),
   };
 }
