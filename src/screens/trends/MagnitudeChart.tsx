@@ -1,4 +1,4 @@
-import { maxIndex, range, sum } from 'd3-array';
+import { maxIndex, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { ChartCard } from '../../components/charts/ChartCard';
@@ -14,7 +14,7 @@ export function MagnitudeChart({ bins }: { bins: MagnitudeBin[] }): ReactElement
 
   const axisMin = Math.floor(bins[0].minMag);
   const axisMax = Math.floor(bins[bins.length - 1].minMag) + 1;
-  const modeMin = bins[maxIndex(bins, (bin) => sum(bin.classCounts))].minMag;
+  const modeMin = bins[maxIndex(bins, (bin) => bin.count)].minMag;
   const modeMax = modeMin + MAGNITUDE_BIN_WIDTH - 0.1;
   const subtitle = `Most common: magnitude ${formatMagnitude(modeMin)} to ${formatMagnitude(modeMax)}`;
 
