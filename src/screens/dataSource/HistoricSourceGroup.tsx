@@ -19,7 +19,7 @@ import { HistoricSourceRow } from './HistoricSourceRow';
 import { SavedSourceRow } from './SavedSourceRow';
 import { useHistoricActions } from './useHistoricActions';
 
-const FILE_LIMITS = `.json or .geojson, up to ${MAX_FILE_MEGABYTES} MB`;
+const FILE_LIMITS = `.json or .geojson, up to ${MAX_FILE_MEGABYTES}\u00A0MB`;
 
 export function HistoricSourceGroup({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const navigation = useAppNavigation();

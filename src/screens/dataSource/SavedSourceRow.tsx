@@ -66,9 +66,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: SPACING.lg,
     marginTop: -SPACING.md,
     paddingLeft: ICON_SIZES.md + SPACING.md,
   },
-  caption: { flexGrow: 1, flexBasis: 90 },
+  caption: { flexGrow: 1, flexBasis: 72 },
 });

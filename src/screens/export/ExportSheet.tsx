@@ -18,7 +18,7 @@ import { formatCount } from '../../services/formatting/formatNumber';
 import { useExport } from './useExport';
 
 const FORMAT_ROWS = [
-  { format: CSV_FORMAT, icon: Table, title: 'CSV', subtitle: 'For spreadsheets, Python and R' },
+  { format: CSV_FORMAT, icon: Table, title: 'CSV', subtitle: 'For spreadsheets and scripts' },
   {
     format: GEOJSON_FORMAT,
     icon: MapPinned,
