@@ -11,7 +11,11 @@ import {
   type DeviceRow,
   type NewDeviceRow,
 } from '../database/deviceRepository';
-import { findMonitorStatus, type MonitorStatus } from '../database/monitorRepository';
+import {
+  findMonitorSnapshot,
+  findMonitorStatus,
+  type MonitorStatus,
+} from '../database/monitorRepository';
 import { exchangeEvents } from './exchangeEvents';
 import { listProfileTopics } from './topics';
 
@@ -77,20 +81,26 @@ export async function registerDevice(
   const monitor = await findMonitorStatus(database);
   const checkedAt = monitor?.checkedAt.getTime() ?? null;
 
-  const response = await database.transaction().execute(async (transaction) => {
-    const storedRow = await findDevice(transaction, deviceId);
-    if (storedRow && storedRow.revision > request.revision) return null;
-    if (isDeletion) {
-      const events = await exchangeEvents(transaction, deviceId, []);
-      await deleteDevice(transaction, deviceId);
-      return { monitoredSources: [], checkedAt, events };
-    }
-    const row = createDeviceRow(request, storedRow);
-    await saveDevice(transaction, row);
-    const events = await exchangeEvents(transaction, deviceId, request.events);
-    return { monitoredSources: listMonitoredSources(context, row, monitor), checkedAt, events };
-  });
+  const response: DeviceResponse | null = await database
+    .transaction()
+    .execute(async (transaction) => {
+      const storedRow = await findDevice(transaction, deviceId);
+      if (storedRow && storedRow.revision > request.revision) return null;
+      if (isDeletion) {
+        const events = await exchangeEvents(transaction, deviceId, []);
+        await deleteDevice(transaction, deviceId);
+        return { monitoredSources: [], checkedAt, events };
+      }
+      const row = createDeviceRow(request, storedRow);
+      await saveDevice(transaction, row);
+      const events = await exchangeEvents(transaction, deviceId, request.events);
+      return { monitoredSources: listMonitoredSources(context, row, monitor), checkedAt, events };
+    });
+  if (response === null || isDeletion) return response;
+
   // Outside the transaction, because locking two devices could deadlock with a monitoring cycle.
-  if (response && !isDeletion) await removeTokenFromOthers(database, request.token, deviceId);
-  return response;
+  await removeTokenFromOthers(database, request.token, deviceId);
+  const hasSwarmRule = request.rules.some(({ type }) => type === 'swarm');
+  if (!hasSwarmRule || !response.monitoredSources.includes('quakes')) return response;
+  return { ...response, swarmTracking: (await findMonitorSnapshot(database))?.swarmTracking };
 }

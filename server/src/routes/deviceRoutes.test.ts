@@ -86,6 +86,16 @@ it('returns an event until a request lists it', async () => {
   expect((await postDevice(server, { ...device, events })).events).toEqual([]);
 });
 
+it('returns the tracked swarms to a device with a swarm rule', async () => {
+  for (let quakeIndex = 0; quakeIndex < 10; quakeIndex++) publishQuake(server);
+  await runAlertJobs(server);
+
+  const rules = [createAlertRule({ type: 'swarm' })];
+  const { swarmTracking } = await postDevice(server, { ...device, rules });
+
+  expect(swarmTracking.swarms).toMatchObject([{ count: 10 }]);
+});
+
 it('returns no events to another installation with the same token', async () => {
   publishQuake(server);
   await runAlertJobs(server);

@@ -24,6 +24,7 @@ import { CriteriaFields } from './CriteriaFields';
 import { DiscardPrompt } from './DiscardPrompt';
 import { MatchEstimate } from './MatchEstimate';
 import { QuietHoursFields } from './QuietHoursFields';
+import { RadiusMap } from './RadiusMap';
 import { RegionField } from './RegionField';
 import { RuleTypeField } from './RuleTypeField';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -45,7 +46,7 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): ReactE
   const guard = useDiscardGuard(form.formState.isDirty);
 
   async function saveValues(values: AlertFormValues): Promise<void> {
-    const draft = createRuleDraft(values, settings.units);
+    const draft = createRuleDraft(values, settings.units, rule);
     const isSaved = await (rule ? editRule(rule, draft) : addRule(draft));
     if (isSaved) guard.closeScreen();
   }
@@ -89,6 +90,7 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): ReactE
             }
             second={
               <>
+                <RadiusMap />
                 <RegionField />
                 <QuietHoursFields />
               </>

@@ -1,8 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
+import { AlertExplanation } from '../../components/alerts/AlertExplanation';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -34,12 +33,7 @@ export function CriteriaFields(): ReactElement {
   const [type, hasMinMag] = useWatch({ control, name: ['type', 'hasMinMag'] });
 
   if (type === 'swarm' || type === 'lava' || type === 'fountain') {
-    return (
-      <Card>
-        <AppText preset="heading">{EXPLANATIONS[type].title}</AppText>
-        <AppText color="textSecondary">{EXPLANATIONS[type].text}</AppText>
-      </Card>
-    );
+    return <AlertExplanation {...EXPLANATIONS[type]} />;
   }
 
   const isMinMagOptional = type === 'depth' || type === 'proximity';
@@ -50,7 +44,7 @@ export function CriteriaFields(): ReactElement {
           tone="warning"
           icon={House}
           title={HOME_POINT_MESSAGE}
-          message="This alert measures distance from your home."
+          message="Distance is measured from there."
           action={{ label: 'Set home point', onPress: () => navigation.navigate('HomePoint') }}
         />
       )}

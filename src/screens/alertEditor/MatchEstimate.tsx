@@ -17,6 +17,8 @@ import { countPastMatches } from '../../services/alerts/rules/countPastMatches';
 import { formatCount } from '../../services/formatting/formatNumber';
 import { SPACING } from '../../styles/tokens';
 
+const COUNT_WORDS = ['at all', 'once'];
+
 /** Says how often a valid quake rule would have fired in the live data that is already loaded. */
 export function MatchEstimate(): ReactElement | null {
   const settings = useSettings();
@@ -27,14 +29,17 @@ export function MatchEstimate(): ReactElement | null {
   const estimate = countPastMatches(draft, settings.homePoint, feedStore);
   if (estimate === null) return null;
 
-  const period = estimate.dayCount === 1 ? '24 hours' : `${estimate.dayCount} days`;
+  const { matchCount, dayCount } = estimate;
+  const period = dayCount === 1 ? '24 hours' : `${dayCount} days`;
   return (
     <TintedCard tone="accent" style={styles.card}>
       <Icon icon={RotateCcwClock} color="accent" />
       <AppText style={styles.text}>
-        This would have alerted you{' '}
-        <AppText preset="bodyStrong">{formatCount(estimate.matchCount, 'time')}</AppText> in the
-        last {period}.
+        This would {matchCount === 0 && 'not '}have alerted you{' '}
+        <AppText preset="bodyStrong">
+          {COUNT_WORDS[matchCount] ?? formatCount(matchCount, 'time')}
+        </AppText>{' '}
+        in the last {period}.
       </AppText>
     </TintedCard>
   );

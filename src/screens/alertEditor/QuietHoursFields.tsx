@@ -40,7 +40,11 @@ export function QuietHoursFields(): ReactElement {
   const [type, hasQuietHours] = useWatch({ control, name: ['type', 'hasQuietHours'] });
   return (
     <ListGroup>
-      <ToggleField name="hasQuietHours" label="Quiet hours" hint="Listed, with no notification" />
+      <ToggleField
+        name="hasQuietHours"
+        label="Quiet hours"
+        hint="Alerts are listed but don’t notify"
+      />
       {hasQuietHours && (
         <View style={styles.times}>
           <View style={styles.pickers}>

@@ -33,7 +33,7 @@ const FIELDS: Record<ThresholdName, { label: string; hint?: string; stops: numbe
   minMag: { label: 'Minimum magnitude', stops: range(1, 90).map((tenths) => tenths / 10) },
   maxDepthKm: {
     label: 'Maximum depth',
-    hint: 'Measured from sea level. Quakes above sea level count too.',
+    hint: 'Quakes above sea level count too.',
     stops: DISTANCE_STOPS,
   },
   radiusKm: { label: 'Distance from home', stops: DISTANCE_STOPS },

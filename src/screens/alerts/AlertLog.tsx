@@ -25,7 +25,7 @@ export function AlertLog({ log }: { log: AlertEvent[] }): ReactElement {
             icon={Clock}
             iconColor="textTertiary"
             title="Nothing yet"
-            subtitle="Every match is listed here, even during quiet hours."
+            subtitle="Alerts appear here, even in quiet hours."
           />
         )}
         {events.slice(0, rowCount).map((event) => (

@@ -151,7 +151,7 @@ it('clears "Notifications off" on return from the system settings', async () => 
 it('says that the rules are unconfirmed until a retry reaches the server', async () => {
   const services = await createServicesWithRules();
   await renderApp(services, 'alerts');
-  await screen.findByText('Your changes haven’t reached our server');
+  await screen.findByText('Changes haven’t reached our server');
 
   serveDevices(services);
   await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
@@ -190,7 +190,7 @@ it('sends a local test while the server is unreachable', async () => {
 });
 
 it.each([
-  ['quake', 'Did you feel it?'],
+  ['quake', 'I felt it'],
   ['swarm', '10 quakes in 1 hour, up to M2.0'],
 ])('opens the %s of the notification that launched the app', async (kind, expectedText) => {
   const quakes = createQuakes(10);

@@ -11,7 +11,7 @@ import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 const RETRYABLE_NOTICES = {
   unconfirmed: {
     icon: CloudOff,
-    title: 'Your changes haven’t reached our server',
+    title: 'Changes haven’t reached our server',
     message: 'Ōlaʻi keeps trying. Until then, rely on them only while the app is open.',
   },
   localOnly: {
@@ -22,7 +22,7 @@ const RETRYABLE_NOTICES = {
   offline: {
     icon: CloudOff,
     title: 'You’re offline',
-    message: 'Alerts resume when this device reconnects.',
+    message: 'Alerts resume when you reconnect.',
   },
   stale: {
     icon: CloudOff,

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, useTransition, type ReactElement } from 'react';
+import { AlertExplanation } from '../../components/alerts/AlertExplanation';
 import { RULE_TYPE_ICONS } from '../../components/alerts/ruleTypeIcons';
 import { Icon } from '../../components/ui/Icon';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -10,7 +11,6 @@ import { useSettings } from '../../hooks/useSettings';
 import { describeAlertRule } from '../../services/alerts/rules/describeAlertRule';
 import { DEFAULT_ALERT_REGION } from '../../services/alerts/rules/editAlertRules';
 import type { AlertRule, AlertRuleDraft } from '../../types/alertRule';
-import { AlertsIntroduction } from './AlertsIntroduction';
 
 const SUGGESTIONS: { draft: AlertRuleDraft; subtitle: string }[] = [
   {
@@ -48,7 +48,10 @@ export function SuggestedRules({ rules }: { rules: AlertRule[] }): ReactElement 
   return (
     <>
       {rules.length === 0 ? (
-        <AlertsIntroduction />
+        <AlertExplanation
+          title="Know when the island moves"
+          text="Alerts are free and work with the app closed. Pick one below, or tap + to make your own."
+        />
       ) : (
         <SectionHeader
           title="Suggested"

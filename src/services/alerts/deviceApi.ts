@@ -3,6 +3,7 @@ import { coordinatesSchema } from '../storage/settingsRecord';
 import { alertEventSchema } from './log/alertEventSchema';
 import { alertRuleSchema, MAX_RULE_COUNT } from './rules/alertRuleSchema';
 import { ALERT_SOURCES } from './triggers/alertSources';
+import { swarmTrackingSchema } from './triggers/swarmTrackingSchema';
 
 export const DEVICES_PATH = '/devices';
 export const TEST_PUSH_PATH = '/devices/test';
@@ -47,6 +48,8 @@ export const deviceResponseSchema = z.object({
   checkedAt: z.number().nullable(),
   /** The server's events that no request has listed yet. */
   events: z.array(alertEventSchema),
+  /** For a swarm rule: lets the app take over without mistaking an old swarm for a new one. */
+  swarmTracking: swarmTrackingSchema.optional(),
 });
 
 export type DeviceRequest = z.infer<typeof deviceRequestSchema>;

@@ -64,14 +64,15 @@ async function scheduleNotification(notification: AlertNotification): Promise<vo
   });
 }
 
-function subscribeToPushes(listener: (event: AlertEvent | null) => boolean): () => void {
-  // Without a handler, no notification is displayed in the foreground.
+function setForegroundHandler(
+  shouldDisplayPush: (event: AlertEvent | null) => boolean = () => true,
+): void {
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
       const { trigger } = notification.request;
       const event = readEvent(notification);
       const isPush = !!trigger && 'type' in trigger && trigger.type === 'push';
-      const isDisplayed = !isPush || listener(event);
+      const isDisplayed = !isPush || shouldDisplayPush(event);
       const isAudible = isDisplayed && event?.delivery !== 'summarized';
       return {
         shouldShowList: isDisplayed,
@@ -81,7 +82,6 @@ function subscribeToPushes(listener: (event: AlertEvent | null) => boolean): () 
       };
     },
   });
-  return () => Notifications.setNotificationHandler(null);
 }
 
 function subscribeToTaps(listener: (event: AlertEvent | null) => void): () => void {
@@ -98,6 +98,8 @@ function subscribeToTaps(listener: (event: AlertEvent | null) => void): () => vo
 export function createDevicePushGateway(): PushGateway {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   let token: string | null = null;
+  // Without a handler, a push that arrives while the app starts would not be displayed.
+  setForegroundHandler();
   return {
     async register({ shouldPrompt } = { shouldPrompt: true }) {
       // Android 13 shows its permission prompt only once a channel exists.
@@ -112,7 +114,10 @@ export function createDevicePushGateway(): PushGateway {
       const notifications = await Notifications.getPresentedNotificationsAsync();
       return notifications.flatMap((notification) => readEvent(notification) ?? []);
     },
-    onReceive: subscribeToPushes,
+    onReceive(listener) {
+      setForegroundHandler(listener);
+      return () => setForegroundHandler();
+    },
     onOpen: subscribeToTaps,
     onTokenChange(listener) {
       // The library also emits this event for each token request, with an unchanged token.

@@ -1,10 +1,11 @@
 import { createFakeServices } from '../../../../dev/createFakeServices';
 import { createAlertEvent, createAlertRule } from '../../../../dev/factories/createAlertRule';
-import { createQuake } from '../../../../dev/factories/createQuake';
+import { createQuake, createQuakes } from '../../../../dev/factories/createQuake';
 import { seedAlertRules, serveDevices } from '../../../../dev/testing/serveDevices';
 import { createRecordStore } from '../../storage/createRecordStore';
 import { settingsRecord } from '../../storage/settingsRecord';
 import { getLoggedEvents } from '../log/alertLogRecord';
+import { EMPTY_SWARM_TRACKING, trackSwarms } from '../triggers/trackSwarms';
 import { checkAlerts } from './checkAlerts';
 
 const rule = createAlertRule();
@@ -91,6 +92,20 @@ it('reports its own notification to the server in the same check', async () => {
   await checkAlerts(services);
 
   expect(requests.at(-1).events).toMatchObject([{ subjectIds: ['hv1'] }]);
+});
+
+it('does not take a swarm that the server has tracked for days as new', async () => {
+  const quakes = createQuakes(10, () => ({ time: Date.now() }));
+  const [swarm] = trackSwarms(EMPTY_SWARM_TRACKING, quakes, Date.now()).swarms;
+  serveDevices(services, { swarmTracking: { swarms: [{ ...swarm, onsetTime: 0 }], trackedAt: 1 } });
+  await seedAlertRules(services, [createAlertRule({ type: 'swarm' })]);
+  await checkAlerts(services);
+
+  serveDevices(services, { monitoredSources: [] });
+  quakes.forEach((quake) => services.pushGateway.injectQuake(quake));
+  await checkAlerts(services);
+
+  expect(services.pushGateway.notifications).toEqual([]);
 });
 
 it('acknowledges an event of the server once', async () => {

@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import type { AlertEvent, AlertTrigger } from '../../../types/alertEvent';
 import type { AlertProfile } from '../../../types/alertRule';
 import type { FeedStore } from '../../../types/feed';
@@ -95,8 +96,9 @@ async function runCheck(services: AppServices, feedStore: FeedStore): Promise<vo
   const staleSources = appSources.filter((_, index) => readings[index].isStale);
   const localSources = appSources.filter((_, index) => !readings[index].isStale);
   const serverCheckedAt = appSources.length < sources.length ? server?.checkedAt : null;
+  const localCheckedAt = max(readings, ({ isStale, fetchedAt }) => (isStale ? null : fetchedAt));
   await recordStore.updateRecord(lastCheckRecord, (previous) => ({
-    checkedAt: localSources.length > 0 ? Date.now() : (serverCheckedAt ?? previous.checkedAt),
+    checkedAt: localCheckedAt ?? serverCheckedAt ?? previous.checkedAt,
     isPermissionDenied: push.status === 'denied',
     hasSyncFailed: server === null,
     localSources,

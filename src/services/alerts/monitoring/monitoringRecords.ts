@@ -3,6 +3,7 @@ import type { SwarmTracking } from '../../../types/alertEvent';
 import type { RecordDefinition } from '../../../types/storage';
 import { deviceRequestSchema } from '../deviceApi';
 import { ALERT_SOURCES } from '../triggers/alertSources';
+import { swarmTrackingSchema } from '../triggers/swarmTrackingSchema';
 import { EMPTY_SWARM_TRACKING } from '../triggers/trackSwarms';
 
 const registrationSchema = deviceRequestSchema
@@ -45,23 +46,9 @@ export const lastCheckRecord: RecordDefinition<CheckResult> = {
   },
 };
 
-const trackedSwarmSchema = z.object({
-  id: z.string(),
-  centroidLat: z.number(),
-  centroidLon: z.number(),
-  count: z.number(),
-  start: z.number(),
-  end: z.number(),
-  maxMag: z.number().nullable(),
-  medianDepthKm: z.number().nullable(),
-  quakeIds: z.array(z.string()),
-  onsetTime: z.number(),
-  initialQuakeIds: z.array(z.string()),
-});
-
 export const swarmTrackingRecord: RecordDefinition<SwarmTracking> = {
   key: 'swarmTracking',
   version: 1,
-  schema: z.object({ swarms: z.array(trackedSwarmSchema), trackedAt: z.number() }),
+  schema: swarmTrackingSchema,
   defaultValue: EMPTY_SWARM_TRACKING,
 };

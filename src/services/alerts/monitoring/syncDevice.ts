@@ -16,7 +16,7 @@ import {
   logEvents,
   updateLogEntries,
 } from '../log/alertLogRecord';
-import { registrationRecord, type Registration } from './monitoringRecords';
+import { registrationRecord, swarmTrackingRecord, type Registration } from './monitoringRecords';
 
 /** Leaves a background task, which iOS limits to about 30 s, time to evaluate locally. */
 const SYNC_TIMEOUT_MS = 8000;
@@ -82,6 +82,8 @@ export async function syncDevice(
 
   await updateLogEntries(recordStore, events, { isSynced: true });
   await logEvents(recordStore, response.events);
+  const { swarmTracking } = response;
+  if (swarmTracking) await recordStore.updateRecord(swarmTrackingRecord, () => swarmTracking);
   if (profile.rules.length === 0) await saveRegistration(services, null);
   else if (!registration.isConfirmed) {
     await saveRegistration(services, { ...registration, isConfirmed: true });

@@ -50,6 +50,12 @@ it.each([
   expect(draft.radiusKm).toBeCloseTo(expectedKm, 5);
 });
 
+it('keeps the exact radius of a rule that is saved again in other units', () => {
+  const rule = { type: 'proximity', region: 'hawaii', radiusKm: 25 };
+
+  expect(createRuleDraft(createFormValues(rule, 'mi'), 'mi', rule).radiusKm).toBe(25);
+});
+
 it('keeps a swarm rule in Hawaii', () => {
   const draft = createRuleDraft(createValues({ type: 'swarm', region: 'world' }), 'km');
 

@@ -33,6 +33,8 @@ const formValuesSchema = z.object({
 
 export type AlertFormValues = z.infer<typeof formValuesSchema>;
 
+type StoredThresholds = Partial<AlertRuleDraft & Record<ThresholdName, number>>;
+
 const DEFAULT_DISTANCES = {
   km: { maxDepthKm: '5', radiusKm: '25' },
   mi: { maxDepthKm: '3', radiusKm: '15' },
@@ -87,7 +89,7 @@ export function createAlertFormSchema({
 
 /** Returns the values that display `rule`, or those of a new rule. */
 export function createFormValues(rule: AlertRuleDraft | undefined, units: Units): AlertFormValues {
-  const thresholds: Partial<AlertRuleDraft & Record<ThresholdName, number>> = rule ?? {};
+  const thresholds: StoredThresholds = rule ?? {};
   function formatField(name: ThresholdName, defaultText: string): string {
     const storedValue = thresholds[name];
     return storedValue === undefined ? defaultText : formatThreshold(name, storedValue, units);
@@ -107,11 +109,20 @@ export function createFormValues(rule: AlertRuleDraft | undefined, units: Units)
   };
 }
 
-function createCriteria(values: AlertFormValues, units: Units): AlertCriteria {
+function createCriteria(
+  values: AlertFormValues,
+  units: Units,
+  thresholds: StoredThresholds,
+): AlertCriteria {
   const { type } = values;
   const region = resolveRuleRegion(type, values.region);
-  const readField = (name: ThresholdName): number =>
-    convertToStored(name, parseDecimal(values[name]), units);
+  function readField(name: ThresholdName): number {
+    const storedValue = thresholds[name];
+    // The text is rounded, so parsing an unedited field would turn 25 km into 24.9 km.
+    const isUnedited =
+      storedValue !== undefined && formatThreshold(name, storedValue, units) === values[name];
+    return isUnedited ? storedValue : convertToStored(name, parseDecimal(values[name]), units);
+  }
   const minMag = values.hasMinMag ? readField('minMag') : undefined;
   switch (type) {
     case 'mag':
@@ -128,8 +139,12 @@ function createCriteria(values: AlertFormValues, units: Units): AlertCriteria {
 }
 
 /** `values` must have passed `createAlertFormSchema`. */
-export function createRuleDraft(values: AlertFormValues, units: Units): AlertRuleDraft {
-  const criteria = createCriteria(values, units);
+export function createRuleDraft(
+  values: AlertFormValues,
+  units: Units,
+  editedRule?: AlertRuleDraft,
+): AlertRuleDraft {
+  const criteria = createCriteria(values, units, editedRule ?? {});
   if (!values.hasQuietHours) return criteria;
   const { quietStart, quietEnd, hasQuietOverride } = values;
   return { ...criteria, quietStart, quietEnd, hasQuietOverride };

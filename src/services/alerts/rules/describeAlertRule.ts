@@ -12,7 +12,7 @@ function describeMinMagnitude(minMag: number | undefined): string {
 
 /** Returns the title, followed by the parts of the subtitle. */
 function describeCriteria(rule: AlertRuleDraft, units: Units): string[] {
-  const region = REGIONS[rule.region].shortLabel;
+  const region = REGIONS[rule.region].label;
   switch (rule.type) {
     case 'mag':
       return [describeMinMagnitude(rule.minMag), region];

@@ -27,11 +27,13 @@ const MAX_STATUS_AGE_MS = 30 * MINUTE_MS;
 
 export interface SourceReading {
   triggers: AlertTrigger[];
+  /** When the provider's data was obtained. */
+  fetchedAt: number;
   /** True if the source is too old to show a new event. */
   isStale: boolean;
 }
 
-const UNAVAILABLE_READING: SourceReading = { triggers: [], isStale: true };
+const UNAVAILABLE_READING: SourceReading = { triggers: [], fetchedAt: 0, isStale: true };
 
 export function listRuleSources(rules: AlertRule[]): AlertSource[] {
   return ALERT_SOURCES.filter((source) => rules.some(({ type }) => RULE_SOURCES[type] === source));
@@ -53,16 +55,19 @@ export function readQuakeSource(
       ...quakes.map((quake): AlertTrigger => ({ kind: 'quake', quake })),
       ...swarms.map((swarm): AlertTrigger => ({ kind: 'swarm', swarm })),
     ],
+    fetchedAt: getFeedTime(feedStore),
     isStale: now - getFeedTime(feedStore) > MAX_FEED_AGE_MS,
   };
 }
 
 /** Stale tilt has no trigger, which pauses the tilt rules. */
 export function readTiltSource(report: TiltReport | null, now: number): SourceReading {
-  const series = report && selectTiltSeries(report, now);
+  if (report === null) return UNAVAILABLE_READING;
+  const series = selectTiltSeries(report, now);
   if (series === null || series.isStale) return UNAVAILABLE_READING;
   return {
     triggers: [{ kind: 'tilt', changes: computeTiltChanges(series.samples) }],
+    fetchedAt: report.fetchedAt,
     isStale: false,
   };
 }
@@ -71,6 +76,7 @@ export function readNoticeSource(report: StatusReport | null, now: number): Sour
   if (report === null) return UNAVAILABLE_READING;
   return {
     triggers: findNoticeTriggers(report.notices),
+    fetchedAt: report.fetchedAt,
     isStale: now - report.fetchedAt > MAX_STATUS_AGE_MS,
   };
 }
