@@ -47,6 +47,9 @@ defineScreenshots('alerts and their editor', async (page, captureScreen) => {
   await captureScreen('alert-editor');
   await page.getByRole('switch', { name: /^Still alert me/ }).scrollIntoViewIfNeeded();
   await captureScreen('alert-editor-scrolled');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Within 15 mi/ }).click();
+  await captureScreen('alert-editor-radius');
 });
 
 defineStateScreenshots('alert editor states', async (page, captureScreen) => {

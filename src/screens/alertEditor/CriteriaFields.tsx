@@ -17,11 +17,11 @@ const EXPLANATIONS = {
   },
   lava: {
     title: 'When new lava appears',
-    text: 'You get an alert when the Hawaiian Volcano Observatory reports that lava has started, reports flows in an activity notice, or raises a volcano to WARNING.',
+    text: 'You get an alert when the Hawaiian Volcano Observatory reports that lava has started, reports flows in an activity notice, or raises a volcano to WARNING. It covers the whole island.',
   },
   fountain: {
     title: 'When fountaining starts',
-    text: 'You get one alert for each episode, in the Hawaiian Volcano Observatory’s own words. Its notice usually comes 20–30 minutes after the start.',
+    text: 'You get one alert for each episode at any volcano, in the Hawaiian Volcano Observatory’s own words. Its notice usually comes 20–30 minutes after the start.',
   },
 };
 

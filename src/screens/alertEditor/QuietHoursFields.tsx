@@ -51,9 +51,11 @@ export function QuietHoursFields(): ReactElement {
             <AppText color="textSecondary" style={styles.label}>
               From
             </AppText>
-            <ClockField name="quietStart" label="Quiet hours start" />
-            <AppText color="textSecondary">to</AppText>
-            <ClockField name="quietEnd" label="Quiet hours end" />
+            <View style={styles.pickers}>
+              <ClockField name="quietStart" label="Quiet hours start" />
+              <AppText color="textSecondary">to</AppText>
+              <ClockField name="quietEnd" label="Quiet hours end" />
+            </View>
           </View>
           <AppText preset="footnote" color="textTertiary" align="right">
             {formatTimeZone(getTimeZone())} time, this device’s time zone
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
   times: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   pickers: {
     flexDirection: 'row',
+    flexShrink: 1,
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -15,6 +15,7 @@ import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { SPACING } from '../../styles/tokens';
 import { AlertLog } from './AlertLog';
+import { AlertMap } from './AlertMap';
 import { AlertRuleRow } from './AlertRuleRow';
 import { MonitoringNotice } from './MonitoringNotice';
 import { MonitoringStatus } from './MonitoringStatus';
@@ -67,6 +68,7 @@ export function AlertsScreen(): ReactElement {
             </>
           }
         />
+        {isLargeScreen && hasLogSection && <AlertMap rules={rules} log={log} />}
       </ScrollContent>
     </Screen>
   );

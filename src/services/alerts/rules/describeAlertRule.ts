@@ -6,6 +6,8 @@ import { TILT_WINDOW_HOURS } from '../triggers/computeTiltChanges';
 import { formatClockTime } from './quietHours';
 import { formatThreshold } from './thresholds';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeMinMagnitude(minMag: number | undefined): string {
   return minMag === undefined ? 'Any magnitude' : `${describeMagnitude(minMag)} or more`;
 }
@@ -42,7 +44,8 @@ export function describeAlertRule(
 ): { title: string; subtitle: string } {
   const [title, ...details] = describeCriteria(rule, units);
   if (rule.quietStart && rule.quietEnd) {
-    details.push(`quiet ${formatClockTime(rule.quietStart)}–${formatClockTime(rule.quietEnd)}`);
+    const range = `${formatClockTime(rule.quietStart)}–${formatClockTime(rule.quietEnd)}`;
+    details.push(`quiet ${range}`.replaceAll(' ', NO_BREAK_SPACE));
   }
   return { title, subtitle: details.join(' · ') };
 }
