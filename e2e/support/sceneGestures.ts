@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export function locateScene(page: Page) {
+function locateScene(page: Page) {
   return page.getByRole('img', { name: /^3D / });
 }
 

@@ -63,6 +63,8 @@ export interface PointCloud extends PointStates {
   hypocenters: Float32Array;
   /** Integer hundredths, or `NULL_MAGNITUDE`. */
   magnitudes: Float32Array;
+  /** Point indexes, from the first drawn to the last. */
+  drawOrder: Uint32Array;
   isGrouped: boolean;
   timeWindow: TimeWindow;
   /** The number of drawn quakes up to and including each time step. */

@@ -11,6 +11,7 @@ import type { SceneAppearance, SceneQuakes, SceneSpace } from '../../types/scene
 import { SceneGestureArea } from './SceneGestureArea';
 import { SceneImage } from './SceneImage';
 import { SceneOverlay } from './SceneOverlay';
+import { SceneTooltip } from './SceneTooltip';
 
 /** The part of the notes and Reset View row that the opening view stays clear of. */
 const FOOTER_HEIGHT = 28;
@@ -43,7 +44,7 @@ export function InteractiveScene({
   const cameraValues = useCameraValues(space.openingCamera);
   useAutoRotation(cameraValues, spinDegreesPerSecond);
 
-  const { top } = insets;
+  const { top, left, right } = insets;
   const bottom = insets.bottom + (isPreview ? 0 : FOOTER_HEIGHT);
   const baseFrame = useMemo(
     () => ({
@@ -51,24 +52,20 @@ export function InteractiveScene({
       units,
       appearance,
       pointCloud: quakes?.pointCloud ?? null,
-      viewport: fitViewport(space, size, { top, bottom }),
+      viewport: fitViewport(space, size, { top, bottom, left, right }),
     }),
-    [space, units, appearance, quakes, size, top, bottom],
+    [space, units, appearance, quakes, size, top, bottom, left, right],
   );
   const { highlightedQuake, groupCount, selectQuakeAt } = useQuakePicking(
     baseFrame,
     quakes,
     cameraValues,
   );
+  const viewProps = { baseFrame, cameraValues, topInset: top };
 
   return (
     <>
-      <SceneImage
-        baseFrame={baseFrame}
-        cameraValues={cameraValues}
-        highlightedQuake={highlightedQuake}
-        topInset={top}
-      />
+      <SceneImage {...viewProps} highlightedQuake={highlightedQuake} />
       <SceneGestureArea
         space={space}
         quakes={quakes}
@@ -80,8 +77,11 @@ export function InteractiveScene({
         <SceneOverlay
           spaceId={space.id}
           pointCloud={baseFrame.pointCloud}
-          highlightedQuake={highlightedQuake}
-          groupCount={groupCount}
+          tooltip={
+            highlightedQuake && (
+              <SceneTooltip {...viewProps} quake={highlightedQuake} groupCount={groupCount} />
+            )
+          }
           insets={insets}
           onResetView={() => animateCamera(cameraValues, space.openingCamera)}
         />

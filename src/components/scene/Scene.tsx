@@ -5,10 +5,10 @@ import { useIsPreview } from '../../hooks/useIsPreview';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { RADII } from '../../styles/tokens';
 import { InteractiveScene, type SceneContent } from './InteractiveScene';
-import { ScenePanel } from './ScenePanel';
+import { ScenePanel, SIDE_PANEL_WIDTH } from './ScenePanel';
 
 /** A container that is this wide and this short has its panel beside the scene. */
-const SIDE_PANEL_MIN_WIDTH = 560;
+const SIDE_PANEL_MIN_WIDTH = 640;
 const SIDE_PANEL_MAX_HEIGHT = 450;
 
 interface SceneProps extends SceneContent {
@@ -25,11 +25,11 @@ export function Scene({ children, ...content }: SceneProps): ReactElement {
   const hasSidePanel =
     size !== null && size.width >= SIDE_PANEL_MIN_WIDTH && size.height <= SIDE_PANEL_MAX_HEIGHT;
   const insets = hasSidePanel
-    ? { ...safeAreaInsets, right: 0 }
+    ? { ...safeAreaInsets, right: safeAreaInsets.right + (isPreview ? 0 : SIDE_PANEL_WIDTH) }
     : { ...safeAreaInsets, bottom: RADII.sheet };
 
   return (
-    <View onLayout={handleLayout} style={[styles.container, hasSidePanel && styles.row]}>
+    <View onLayout={handleLayout} style={styles.container}>
       <View onLayout={handleViewLayout} style={styles.container}>
         {viewSize && <InteractiveScene {...content} size={viewSize} insets={insets} />}
       </View>
@@ -40,5 +40,4 @@ export function Scene({ children, ...content }: SceneProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  row: { flexDirection: 'row' },
 });

@@ -1,18 +1,13 @@
-import { useSetAtom } from 'jotai';
 import Globe from 'lucide-react-native/icons/globe';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSettings } from '../../hooks/useSettings';
 import { formatInteger } from '../../services/formatting/formatNumber';
-import { describePoint, listSceneNotes } from '../../services/scene/describeScene';
+import { listSceneNotes } from '../../services/scene/describeScene';
 import { SPACING } from '../../styles/tokens';
-import type { Quake } from '../../types/quake';
 import type { PointCloud, SceneSpaceId } from '../../types/scene';
-import { QuakeTooltip } from '../quakes/QuakeTooltip';
 import { SparseViewPrompt } from '../quakes/SparseViewPrompt';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
@@ -21,8 +16,8 @@ import { SceneNotes } from './SceneNotes';
 interface SceneOverlayProps {
   spaceId: SceneSpaceId;
   pointCloud: PointCloud | null;
-  highlightedQuake: Quake | null;
-  groupCount: number;
+  /** Replaces the prompts. */
+  tooltip: ReactElement | null;
   insets: EdgeInsets;
   onResetView: () => void;
 }
@@ -41,30 +36,23 @@ function GlobePrompt({ outsideCount }: { outsideCount: number }): ReactElement |
   );
 }
 
-/** The tooltip at the top of a scene, and its prompts, notes and Reset View at the bottom. */
+/** The tooltip, prompts, notes and Reset View button over a scene. */
 export function SceneOverlay({
   spaceId,
   pointCloud,
-  highlightedQuake,
-  groupCount,
+  tooltip,
   insets,
   onResetView,
 }: SceneOverlayProps): ReactElement {
-  const { units } = useSettings();
-  const setSelectedQuake = useSetAtom(selectedQuakeAtom);
   return (
     <View style={[styles.overlay, insets]}>
-      {highlightedQuake && (
-        <QuakeTooltip
-          quake={highlightedQuake}
-          detail={describePoint(highlightedQuake, groupCount, units)}
-          onClose={() => setSelectedQuake(null)}
-          style={styles.tooltip}
-        />
-      )}
-      <View style={styles.prompts}>
-        <SparseViewPrompt style={styles.prompt} />
-        <GlobePrompt outsideCount={pointCloud?.outsideCount ?? 0} />
+      <View style={styles.body}>
+        {tooltip ?? (
+          <View style={styles.prompts}>
+            <SparseViewPrompt style={styles.prompt} />
+            <GlobePrompt outsideCount={pointCloud?.outsideCount ?? 0} />
+          </View>
+        )}
       </View>
       <View style={styles.footer}>
         <SceneNotes notes={listSceneNotes(spaceId, pointCloud)} />
@@ -81,13 +69,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  tooltip: { alignSelf: 'center', width: '100%' },
-  prompts: {
-    flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  body: { flex: 1, pointerEvents: 'box-none' },
+  prompts: { alignItems: 'flex-end', marginTop: 'auto', pointerEvents: 'box-none' },
   prompt: { maxWidth: '100%' },
   footer: {
     flexDirection: 'row',

@@ -8,7 +8,8 @@ import { BottomPanel } from '../ui/BottomPanel';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 
-const SIDE_PANEL_WIDTH = 320;
+/** Includes the margin at the container's edge. */
+export const SIDE_PANEL_WIDTH = 364;
 const MIN_SECTION_WIDTH = 280;
 
 interface ScenePanelProps {
@@ -59,8 +60,15 @@ export function ScenePanel({ isBeside, children }: ScenePanelProps): ReactElemen
 
 const styles = StyleSheet.create({
   bottomPanel: { maxHeight: '50%' },
-  sideColumn: { justifyContent: 'flex-end' },
-  sidePanel: { flexShrink: 1, width: SIDE_PANEL_WIDTH },
+  sideColumn: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sidePanel: { flexShrink: 1, width: SIDE_PANEL_WIDTH - SPACING.lg },
   sections: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.sm,
   },
   title: { flexShrink: 1 },
-  caption: { fontVariant: ['tabular-nums'] },
+  caption: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

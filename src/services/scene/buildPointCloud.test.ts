@@ -49,6 +49,12 @@ it('includes the newest quake in the last time step of a window before 1970', ()
   expect(createPointCloud(rows).cumulativeCounts[LAST_TIME_STEP]).toBe(2);
 });
 
+it('draws stronger quakes over weaker ones, and newer over older', () => {
+  const rows = [10, 2.95, 2.9, null, 2.1, -1].map((mag) => ({ mag }));
+
+  expect(createPointCloud(rows).drawOrder).toEqual(Uint32Array.of(3, 5, 2, 4, 1, 0));
+});
+
 it('accepts an empty selection', () => {
   expect(createPointCloud([])).toMatchObject({ drawnCount: 0, strongestQuakeIndex: null });
 });

@@ -3,6 +3,7 @@ import type { BoundingBox } from '../../types/geometry';
 import type { PointCloud, PointStates, QuakeColumns } from '../../types/scene';
 import { HOUR_MS } from '../time/durations';
 import { binIntoVoxels } from './binIntoVoxels';
+import { computeDrawOrder } from './computeDrawOrder';
 import { countByTimeStep } from './timeSteps';
 
 // A worklet captures other worklets when it is defined, so each one follows those that it calls.
@@ -106,6 +107,7 @@ export function buildPointCloud(
     ...points,
     hypocenters,
     magnitudes,
+    drawOrder: computeDrawOrder(magnitudes),
     isGrouped,
     timeWindow,
     cumulativeCounts,

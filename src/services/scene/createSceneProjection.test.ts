@@ -71,9 +71,13 @@ it('agrees with the three camera that draws the scene', () => {
 });
 
 it('centers the scene between the insets', () => {
-  const viewport = fitViewport(ISLAND_SPACE, { width: 400, height: 700 }, { top: 150, bottom: 50 });
+  const viewport = fitViewport(
+    ISLAND_SPACE,
+    { width: 400, height: 700 },
+    { top: 150, bottom: 50, left: 0, right: 100 },
+  );
 
-  expect(viewport.center).toEqual({ x: 200, y: 400 });
+  expect(viewport.center).toEqual({ x: 150, y: 400 });
 });
 
 describe('getRevealingCamera', () => {

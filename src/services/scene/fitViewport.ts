@@ -8,14 +8,15 @@ const MIN_HEIGHT_RATIO = 0.4;
 export function fitViewport(
   { frameSize, openingCamera }: SceneSpace,
   { width, height }: Size,
-  insets = { top: 0, bottom: 0 },
+  insets = { top: 0, bottom: 0, left: 0, right: 0 },
 ): SceneViewport {
+  const freeWidth = width - insets.left - insets.right;
   const freeHeight = Math.max(height * MIN_HEIGHT_RATIO, height - insets.top - insets.bottom);
-  const dpPerUnit = Math.min(width / frameSize.width, freeHeight / frameSize.height);
+  const dpPerUnit = Math.min(freeWidth / frameSize.width, freeHeight / frameSize.height);
   return {
     width,
     height,
-    center: { x: width / 2, y: height - insets.bottom - freeHeight / 2 },
+    center: { x: insets.left + freeWidth / 2, y: height - insets.bottom - freeHeight / 2 },
     focalLength: dpPerUnit * openingCamera.distance,
   };
 }

@@ -7,7 +7,7 @@ import type { SceneProjection } from './createSceneProjection';
 const TOUCH_RADIUS_DP = 22;
 /** A finger covers many points of a cluster, so a stronger quake wins from farther away. */
 const DP_PER_MAGNITUDE = 2;
-const SLICE_POINT_COUNT = 4000;
+const SLICE_POINT_COUNT = 2000;
 
 /** Returns the index of the visible point that a tap at `tapPosition` selects, or null. */
 export function* pickPoint(

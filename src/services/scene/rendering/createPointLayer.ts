@@ -1,12 +1,19 @@
 import { BufferAttribute, BufferGeometry, Points, type ShaderMaterial } from 'three';
-import type { ColorStop, PointCloud, SceneFrame, ScenePalette } from '../../../types/scene';
-import { clampNumber } from '../../geometry/clampNumber';
+import type {
+  ColorStop,
+  PointCloud,
+  SceneFrame,
+  ScenePalette,
+  SceneSpaceId,
+} from '../../../types/scene';
 import type { ViewUniforms } from './createLines';
 import { COLOR_MODE_CODES, POINT_FRAGMENT_SHADER, POINT_VERTEX_SHADER } from './pointShaders';
 import { createLayerMaterial, parseColor } from './sceneLayers';
 
-/** Points have their nominal size when the scene's frame is this wide on screen. */
+/** Points have their nominal size at this width of the scene's frame and this quake count. */
 const REFERENCE_WIDTH_DP = 390;
+const REFERENCE_QUAKE_COUNT = 750;
+const MAX_DENSITY_SCALE = 1.8;
 
 interface PointLayer {
   points: Points<BufferGeometry, ShaderMaterial>;
@@ -23,12 +30,15 @@ function createPointGeometry(pointCloud: PointCloud): BufferGeometry {
     .setAttribute('magnitude', new BufferAttribute(pointCloud.magnitudes, 1))
     .setAttribute('quakeCount', new BufferAttribute(pointCloud.quakeCounts, 1))
     .setAttribute('startStep', new BufferAttribute(pointCloud.startSteps, 1))
-    .setAttribute('endStep', new BufferAttribute(pointCloud.endSteps, 1));
+    .setAttribute('endStep', new BufferAttribute(pointCloud.endSteps, 1))
+    .setIndex(new BufferAttribute(pointCloud.drawOrder, 1));
 }
 
-/** Points shrink as they become more numerous. */
-function getDensityScale(quakeCount: number): number {
-  return clampNumber(2.4 - 0.48 * Math.log10(quakeCount), 0.58, 1.8);
+/** Points shrink as they become more numerous, which also limits overdraw. */
+function getDensityScale({ drawnCount, isGrouped }: PointCloud, spaceId: SceneSpaceId): number {
+  // Beneath the island, more quakes add few voxels.
+  const exponent = isGrouped && spaceId === 'island' ? 0.12 : 0.2;
+  return Math.min(MAX_DENSITY_SCALE, (REFERENCE_QUAKE_COUNT / drawnCount) ** exponent);
 }
 
 /** All quakes in one draw call. Only a new point cloud uploads data; the rest is uniforms. */
@@ -77,7 +87,7 @@ export function createPointLayer(palette: ScenePalette, { pixelRatio }: ViewUnif
     uniforms.colorMode.value = COLOR_MODE_CODES[appearance.colorMode];
     uniforms.timeStep.value = appearance.timeStep;
     uniforms.depthExaggeration.value = appearance.depthExaggeration;
-    uniforms.densityScale.value = getDensityScale(pointCloud.drawnCount);
+    uniforms.densityScale.value = getDensityScale(pointCloud, space.id);
     uniforms.referenceDepth.value =
       (viewport.focalLength * space.frameSize.width) / REFERENCE_WIDTH_DP;
   }

@@ -24,7 +24,11 @@ describe.each([ISLAND_SPACE, GLOBE_SPACE])('the $id scene', (space) => {
   }
 
   it('draws all quakes in one call', () => {
-    expect(drawFirstFrame().context.listCalls('drawArrays')).toEqual([['POINTS', 0, 3]]);
+    const drawCalls = drawFirstFrame().context.listCalls('drawElements');
+
+    expect(drawCalls.filter(([mode]) => mode === 'POINTS')).toEqual([
+      ['POINTS', 3, 'UNSIGNED_INT', 0],
+    ]);
   });
 
   it('presents the frame after drawing it', () => {

@@ -90,13 +90,13 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
   }
 
   void main() {
-    if (timeStep < startStep || timeStep >= endStep) {
-      // A position outside the clip volume discards the point.
-      gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
-      gl_PointSize = 1.0;
-      return;
-    }
+    // An early return leaves the point outside the clip volume, which discards it.
+    gl_Position = vec4(2.0, 2.0, 2.0, 1.0);
+    gl_PointSize = 1.0;
+    if (timeStep < startStep || timeStep >= endStep) return;
     vec3 scenePosition = isGlobe ? getGlobePosition() : getIslandPosition();
+    float opacity = getOpacity(scenePosition);
+    if (opacity == 0.0) return;
     gl_Position = projectionMatrix * viewMatrix * vec4(scenePosition, 1.0);
 
     // Points grow more slowly than the scene, so zooming in separates a cluster.
@@ -107,7 +107,7 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
 
     // A disc smaller than the pixel grid would flicker, so it is dimmed instead.
     vRadiusPixels = max(diameterPixels / 2.0, 0.8);
-    vOpacity = getOpacity(scenePosition) * diameterPixels / (2.0 * vRadiusPixels);
+    vOpacity = opacity * diameterPixels / (2.0 * vRadiusPixels);
     vColor = mix(getColor(), vec3(1.0), 0.45 * emphasis);
     gl_PointSize = 2.0 * vRadiusPixels * ${HALO_RATIO};
   }

@@ -15,7 +15,7 @@ const CONTOUR_ELEVATIONS_M = range(400, 4001, 400);
 /** Every fourth node of the elevation grid is enough at this size. */
 const NODE_STRIDE = 4;
 /** A thumbnail has no labels to leave room for. */
-const CAMERA_CHANGES = { elevationDegrees: 21, distance: 540, targetY: -50 };
+const CAMERA_CHANGES = { elevationDegrees: 21, distance: 590, targetY: -52 };
 
 interface IslandThumbnailShapes {
   projection: SceneProjection;
