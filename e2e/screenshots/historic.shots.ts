@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { simulateQuakes } from '../../dev/factories/simulateQuakes';
 import { createUsgsFeature } from '../../dev/providers/usgs/createUsgsFeature';
 import type { AppServices } from '../../src/types/services';
-import { pickQuakeFile } from '../support/loadQuakeFile';
+import { loadQuakeFile, pickQuakeFile } from '../support/loadQuakeFile';
 import { setAirplaneMode } from '../support/network';
 import { grantLifetimeAccess, lapseAccess } from '../support/paidAccess';
 import { defineScreenshots, defineStateScreenshots } from './defineScreenshots';
@@ -96,4 +96,23 @@ defineStateScreenshots('historic source states', async (page, captureScreen) => 
   await lapseAccess(page);
   await page.getByRole('button', { name: 'Unlock' }).waitFor();
   await captureScreen('data-source-locked');
+});
+
+defineStateScreenshots('export states', async (page, captureScreen) => {
+  await grantLifetimeAccess(page);
+  await loadQuakeFile(page, FIELD_FILE);
+  const shareSheet = await page.evaluateHandle(() => {
+    const result = Promise.withResolvers<void>();
+    olaiServices.fileExchange.createSharedFile = () => ({
+      appendText: () => undefined,
+      openShareSheet: () => result.promise,
+    });
+    return result;
+  });
+  await page.getByRole('button', { name: /^See all/ }).click();
+  await page.getByRole('button', { name: 'Export earthquakes' }).click();
+  await page.getByRole('button', { name: /^CSV/ }).click();
+  await captureScreen('export-writing');
+  await shareSheet.evaluate((result) => result.reject(new Error('ENOSPC')));
+  await captureScreen('export-failed');
 });

@@ -18,7 +18,7 @@ interface CatalogBuilder {
   hasId(id: string): boolean;
   /** Adds a row. An empty or repeated id gets the row number as a suffix, so ids are unique. */
   addQuake(quake: Quake): void;
-  /** Sorts the rows by time into columns. */
+  /** Sorts the rows by time into columns. No row can be added afterwards. */
   buildCatalog(): SlicedTask<QuakeCatalog>;
 }
 
@@ -85,6 +85,11 @@ export function createCatalogBuilder(sourceId: string): CatalogBuilder {
   }
 
   function* buildCatalog(): SlicedTask<QuakeCatalog> {
+    const text = mapTextColumns((name) => ({
+      ...dictionaries[name].finishDictionary(),
+      codes: new Uint32Array(count),
+    }));
+    yield;
     const rowIndexes = yield* sortIndexesByValue(times.subarray(0, count));
     const catalog: QuakeCatalog = {
       sourceId,
@@ -95,10 +100,7 @@ export function createCatalogBuilder(sourceId: string): CatalogBuilder {
       lons: new Float64Array(count),
       depthsKm: new Float64Array(count),
       magnitudes: new Int16Array(count),
-      text: mapTextColumns((name) => ({
-        codes: new Uint32Array(count),
-        ...dictionaries[name].getDictionary(),
-      })),
+      text,
     };
     yield;
     yield* copyRows(rowIndexes, catalog);

@@ -13,7 +13,8 @@ interface DictionaryBuilder {
   hasValue(value: string): boolean;
   /** Returns the code of `value`, which is added if it is new. */
   encodeValue(value: string): number;
-  getDictionary(): Omit<TextColumn, 'codes'>;
+  /** Ends the builder's use, and frees its strings so that later garbage collections are short. */
+  finishDictionary(): Omit<TextColumn, 'codes'>;
 }
 
 export function createDictionaryBuilder(): DictionaryBuilder {
@@ -34,10 +35,11 @@ export function createDictionaryBuilder(): DictionaryBuilder {
   return {
     hasValue: (value) => codeByValue.has(value),
     encodeValue: (value) => codeByValue.get(value) ?? addValue(value),
-    getDictionary: () => ({
-      offsets: offsets.slice(0, codeByValue.size + 1),
-      bytes: bytes.slice(0, offsets[codeByValue.size]),
-    }),
+    finishDictionary() {
+      const { size } = codeByValue;
+      codeByValue.clear();
+      return { offsets: offsets.slice(0, size + 1), bytes: bytes.slice(0, offsets[size]) };
+    },
   };
 }
 

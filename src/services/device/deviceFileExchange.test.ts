@@ -23,12 +23,13 @@ jest.mock('expo-file-system', () => {
     create() {
       mockFiles.set(this.uri, []);
     }
-    write(bytes, { append }) {
-      mockFiles.set(this.uri, [...(append ? mockFiles.get(this.uri) : []), ...bytes]);
-    }
     open() {
       const unreadBytes = [...mockFiles.get(this.uri)];
-      return { readBytes: (length) => unreadBytes.splice(0, length), close: () => undefined };
+      return {
+        readBytes: (length) => unreadBytes.splice(0, length),
+        writeBytes: (bytes) => mockFiles.get(this.uri).push(...bytes),
+        close: () => undefined,
+      };
     }
     delete() {
       this.listUris().forEach((uri) => mockFiles.delete(uri));

@@ -44,7 +44,15 @@ export const deviceFileExchange: FileExchange = {
     file.create({ intermediates: true });
     const textEncoder = new TextEncoder();
     return {
-      appendText: (text) => file.write(textEncoder.encode(text), { append: true }),
+      appendText(text) {
+        // With storage full on iOS, a handle throws, whereas `file.write` with `append` crashes.
+        const handle = file.open(FileMode.Append);
+        try {
+          handle.writeBytes(textEncoder.encode(text));
+        } finally {
+          handle.close();
+        }
+      },
       openShareSheet: (mimeType) => shareAsync(file.uri, { mimeType }),
     };
   },
