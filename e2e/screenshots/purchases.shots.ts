@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { paneLayoutRecord } from '../../src/services/panes/paneLayout';
 import { liveViewRecord } from '../../src/services/storage/liveViewRecord';
 import { expect } from '../support/fixtures';
 import { configureBilling } from '../support/paidAccess';
@@ -64,7 +65,7 @@ defineStateScreenshots('paywall states', async (page, captureScreen) => {
   for (const name of ['Terms', 'Privacy']) {
     await page.getByRole('link', { name }).click();
     await captureScreen(name.toLowerCase());
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
 });
 
@@ -84,6 +85,11 @@ defineStateScreenshots('paywall upgrade', async (page, captureScreen) => {
 
 async function openPreview(page: Page, path: string) {
   await seedRecord(page, liveViewRecord, { ...liveViewRecord.defaultValue, range: 'd30' });
+  await seedRecord(page, paneLayoutRecord, {
+    viewIds: { first: 'cloud', second: 'section' },
+    splitRatio: 0.7,
+    maximizedPaneId: null,
+  });
   const feedResponse = page.waitForResponse('**/all_month.geojson');
   await page.goto(`/${path}`);
   await (await feedResponse).finished();

@@ -42,8 +42,8 @@ export function LegalPage({ title, summary, sections }: LegalPageProps): ReactEl
         <ListGroup>
           <ListRow
             icon={MessageSquare}
-            title="Questions or concerns?"
-            subtitle="Tell us through Feedback"
+            title="Send feedback"
+            subtitle="For questions or concerns about this page"
             onPress={() => navigation.navigate('Feedback')}
           />
         </ListGroup>
