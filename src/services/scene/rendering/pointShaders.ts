@@ -103,12 +103,12 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
     float zoomScale = min(pow(referenceDepth / max(gl_Position.w, 1e-3), 0.45), 3.0);
     float emphasis = isPlaying ? 1.0 - smoothstep(0.0, 8.0, timeStep - startStep) : 0.0;
     float diameterPixels = getDiameterDp() * densityScale * zoomScale * pixelRatio;
-    diameterPixels += 3.5 * emphasis * pixelRatio;
+    diameterPixels += 3.5 * emphasis * densityScale * pixelRatio;
 
     // A disc smaller than the pixel grid would flicker, so it is dimmed instead.
     vRadiusPixels = max(diameterPixels / 2.0, 0.8);
     vOpacity = opacity * diameterPixels / (2.0 * vRadiusPixels);
-    vColor = mix(getColor(), vec3(1.0), 0.45 * emphasis);
+    vColor = mix(getColor(), vec3(1.0), 0.25 * emphasis);
     gl_PointSize = 2.0 * vRadiusPixels * ${HALO_RATIO};
   }
 `;
