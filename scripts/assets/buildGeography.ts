@@ -3,6 +3,7 @@ import { geoArea } from 'd3-geo';
 import type { FeatureCollection, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
+import { encodePolygons } from '../../src/services/geometry/polygonEncoding';
 import { isInRegion } from '../../src/services/geometry/regions';
 import { parseAsciiGrid } from './parseAsciiGrid';
 import { renderRelief } from './renderRelief';
@@ -42,8 +43,8 @@ export async function buildGeography(): Promise<void> {
 
   await writeJson('elevation', grid);
   await writeJson('relief-bbox', grid.bbox);
-  await writeJson('hawaii-land', hawaiiPolygons);
-  await writeJson('world-land', await readWorldPolygons());
+  await writeJson('hawaii-land', encodePolygons(hawaiiPolygons));
+  await writeJson('world-land', encodePolygons(await readWorldPolygons()));
   for (const themeName of ['dark', 'light'] as const) {
     const image = await renderRelief(grid, hawaiiPolygons[0][0], themeName);
     await writeFile(`assets/geography/relief-${themeName}.webp`, image);
