@@ -20,7 +20,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const pushTokenSchema = z.object({
+const pushTokenSchema = z.object({
   platform: z.enum(['ios', 'android']),
   /** The character class keeps an APNs token from changing the URL path that contains it. */
   token: z.string().regex(/^[\w:-]{1,1024}$/),

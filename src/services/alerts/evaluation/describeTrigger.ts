@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { AlertEvent, AlertTrigger, TiltChange } from '../../../types/alertEvent';
 import type { NoticeSummary } from '../../../types/observatory';
 import type { Quake } from '../../../types/quake';
@@ -55,8 +56,9 @@ export function describeTrigger(
     case 'swarm':
       return describeSwarm(trigger.swarm);
     case 'tilt': {
-      const [change] = trigger.changes.filter(({ time }) => time === occurredAt);
-      return describeTiltChange(change, formatRecentTime(occurredAt, now));
+      const changes = trigger.changes.filter(({ time }) => time >= occurredAt);
+      const [peakChange] = sort(changes, ({ deltaMicrorad }) => -Math.abs(deltaMicrorad));
+      return describeTiltChange(peakChange, formatRecentTime(peakChange.time, now));
     }
     case 'notice':
       return describeNotice(trigger.notice, trigger.isNewWarning);
