@@ -3,7 +3,6 @@ import { createAlertRule } from '../../../dev/factories/createAlertRule';
 import { SUMMARY_PATH } from '../../../dev/providers/usgs/createFeedBody';
 import {
   makeDeliveriesDue,
-  postDevice,
   publishQuake,
   resetMonitoring,
   runAlertJobs,
