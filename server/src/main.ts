@@ -13,8 +13,6 @@ function exitWithError(error: Error): never {
 async function runServer(): Promise<void> {
   const context = createServerContext(parseConfig(process.env));
   const server = await startServer(context, createApp(context));
-  // A server whose jobs have stopped would serve aging data, so it exits for a restart.
-  server.runner.promise.catch(exitWithError);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
       context.logger.info(`Received ${signal}; shutting down`);

@@ -2,11 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
 import { closeServerContext, type ServerContext } from './createServerContext';
 import { migrateDatabase } from './database/migrateDatabase';
-import { startJobRunner } from './jobs/startJobRunner';
+import { superviseJobRunner } from './jobs/superviseJobRunner';
 
 export interface RunningServer {
   url: string;
-  runner: Runner;
+  /** The current job runner. */
+  readonly runner: Runner;
   /** Completes the requests and jobs in progress, then closes every connection. */
   stopServer(): Promise<void>;
 }
@@ -17,12 +18,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   await migrateDatabase(context);
   const url = await app.listen({ host: context.config.HOST, port: context.config.PORT });
-  const runner = await startJobRunner(context);
+  const supervisor = await superviseJobRunner(context);
   return {
     url,
-    runner,
+    get runner() {
+      return supervisor.getRunner();
+    },
     async stopServer() {
-      await Promise.all([app.close(), runner.stop()]);
+      await Promise.all([app.close(), supervisor.stopJobs()]);
       await closeServerContext(context);
     },
   };

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import type { TiltPlotId } from '../../../src/types/observatory';
 import type { ServerContext } from '../createServerContext';
 import { CAMERA_SOURCES } from '../providers/cameras/cameraSources';
@@ -5,6 +6,9 @@ import { refreshCamera } from '../providers/cameras/refreshCamera';
 import { refreshNotices } from '../providers/hans/refreshNotices';
 import { refreshTiltPlot } from '../providers/tilt/refreshTiltPlot';
 import type { JobDefinition } from './JobDefinition';
+
+/** Bounds the database connections in use, yet ends within the interval if all time out. */
+const CAMERA_BATCH_SIZE = 3;
 
 interface FetchJob extends JobDefinition {
   runJob(context: ServerContext): Promise<void>;
@@ -34,7 +38,10 @@ export const fetchCamerasJob: FetchJob = {
   name: 'fetchCameras',
   schedule: '*/5 * * * *',
   async runJob(context) {
-    await Promise.all(CAMERA_SOURCES.map((source) => refreshCamera(context, source)));
+    for (const index of range(0, CAMERA_SOURCES.length, CAMERA_BATCH_SIZE)) {
+      const sources = CAMERA_SOURCES.slice(index, index + CAMERA_BATCH_SIZE);
+      await Promise.all(sources.map((source) => refreshCamera(context, source)));
+    }
   },
 };
 

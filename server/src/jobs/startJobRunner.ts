@@ -47,12 +47,18 @@ export async function startJobRunner(context: ServerContext, jobs = JOBS): Promi
     pgPool: pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Only in batch mode does the worker await and retry the write that records a job's result.
+    // Otherwise a lost connection during that write is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => (level === 'error' ? logger.error(message) : logger.debug(message)),
     ),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job, jobs)])),
     parsedCronItems: parseCronItems(cronItems),
   });
-  await enqueueScheduledJobs(runner, jobs);
+  // The runner is already active, and its schedule queues these jobs anyway.
+  await enqueueScheduledJobs(runner, jobs).catch((error: Error) =>
+    logger.warn(`The startup jobs were not queued: ${error.message}`),
+  );
   return runner;
 }
