@@ -93,7 +93,7 @@ export function createNoticeHistory(episode: TimeWindow, now: number): MockNotic
   const dailyUpdates = range(now - 3 * HOUR_MS, episode.end + HOUR_MS, -DAY_MS).map(
     (sentTime, dayIndex): MockNotice => {
       const observation = VENT_OBSERVATIONS[dayIndex % VENT_OBSERVATIONS.length];
-      const synopsis = `The summit eruption is paused. ${observation} The next episode is likely between ${firstDate} and ${lastDate}.`;
+      const synopsis = `${observation} The summit eruption is paused. The next episode is likely between ${firstDate} and ${lastDate}.`;
       const section = { ...KILAUEA_ADVISORY, synopsis, bodyHtml: DAILY_BODY_HTML };
       return { typeCode: 'DU', sentTime, sections: [section] };
     },

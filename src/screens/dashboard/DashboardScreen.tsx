@@ -12,6 +12,7 @@ import { DashboardHeader } from './DashboardHeader';
 import { LatestQuakes } from './LatestQuakes';
 import { Headline } from './observatory/Headline';
 import { ObservatoryTiles } from './observatory/ObservatoryTiles';
+import { VolcanoBanners } from './observatory/VolcanoBanners';
 import { OverviewCard } from './OverviewCard';
 import { PinnedQuakes } from './PinnedQuakes';
 import { SwarmBanners } from './SwarmBanners';
@@ -28,6 +29,7 @@ export function DashboardScreen(): ReactElement {
           first={
             <>
               <PinnedQuakes />
+              <VolcanoBanners />
               <OverviewCard />
               <SwarmBanners />
               <ObservatoryTiles />

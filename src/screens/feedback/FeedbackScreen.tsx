@@ -12,6 +12,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TextField } from '../../components/ui/TextField';
 import { FEEDBACK_CATEGORIES, MAX_MESSAGE_LENGTH } from '../../services/feedback/feedbackSchemas';
 import { formatInteger } from '../../services/formatting/formatNumber';
+import { SPACING } from '../../styles/tokens';
 import { CATEGORY_OPTIONS } from './categoryOptions';
 import { FeedbackHistory } from './FeedbackHistory';
 import { useFeedbackForm } from './useFeedbackForm';
@@ -58,8 +59,8 @@ export function FeedbackScreen(): ReactElement {
             )}
           />
           <AppText preset="caption" color="textSecondary">
-            Messages are anonymous. If you’d like a reply, include a way to reach you. In an
-            emergency, call 911.
+            Messages are anonymous. For a reply, include a way to reach you. In an emergency, call
+            911.
           </AppText>
         </Card>
         <FeedbackHistory />
@@ -69,5 +70,5 @@ export function FeedbackScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

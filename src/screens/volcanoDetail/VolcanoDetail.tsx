@@ -9,7 +9,7 @@ import { Columns } from '../../components/ui/Columns';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { Skeleton } from '../../components/ui/Skeleton';
+import { CardSkeleton } from '../../components/observatory/CardSkeletons';
 import { useRefreshFeeds } from '../../hooks/queries/useFeedPolling';
 import {
   useCameraReport,
@@ -18,8 +18,6 @@ import {
 } from '../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVolcanoQuakes } from '../../hooks/useVolcanoQuakes';
-import { describeActivity } from '../../services/observatory/describeVolcanoStatus';
-import { RADII } from '../../styles/tokens';
 import type { StatusReport } from '../../types/observatory';
 import type { VolcanoId } from '../../types/volcano';
 import { RecentQuakeList, RecentQuakeMap } from './RecentQuakes';
@@ -41,11 +39,7 @@ function CurrentStatus({
   return (
     <>
       <Card isPadded={false}>
-        <StatusSummary
-          status={status}
-          notices={report.notices}
-          title={describeActivity(status) ?? 'Status'}
-        />
+        <StatusSummary status={status} notices={report.notices} title="Status" />
       </Card>
       {alertLevel && colorCode && (
         <LevelExplanations alertLevels={[alertLevel]} colorCodes={[colorCode]} />
@@ -92,7 +86,7 @@ export function VolcanoDetail({ volcanoId }: { volcanoId: VolcanoId }): ReactEle
             <ReportView
               query={query}
               subject="volcano status"
-              skeleton={<Skeleton height={240} radius={RADII.card} />}
+              skeleton={<CardSkeleton contentHeight={147} />}
             >
               {(report) => <CurrentStatus report={report} volcanoId={volcanoId} />}
             </ReportView>

@@ -7,13 +7,13 @@ import { ReportView } from '../../components/observatory/ReportView';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Pill } from '../../components/ui/Pill';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { Skeleton } from '../../components/ui/Skeleton';
+import { ListSkeleton } from '../../components/observatory/CardSkeletons';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useNewsReport, useRefreshReports } from '../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
 import { VOLCANO_IDS, VOLCANOES } from '../../services/geometry/volcanoes';
-import { RADII, SPACING } from '../../styles/tokens';
+import { SPACING } from '../../styles/tokens';
 import type { VolcanoId } from '../../types/volcano';
 
 interface VolcanoPillsProps {
@@ -95,7 +95,7 @@ export function NewsSection(): ReactElement {
             <ReportView
               query={query}
               subject="the news"
-              skeleton={<Skeleton height={560} radius={RADII.card} />}
+              skeleton={<ListSkeleton rowCount={6} rowHeight={101} />}
             >
               {() => (items.length > 0 ? list : emptyMessage)}
             </ReportView>

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { AlertLevelBadge } from '../../components/observatory/AlertLevelBadge';
+import { CardSkeleton, ListSkeleton } from '../../components/observatory/CardSkeletons';
 import { LevelExplanations } from '../../components/observatory/LevelExplanations';
 import { ReportView } from '../../components/observatory/ReportView';
 import { StatusSummary } from '../../components/observatory/StatusSummary';
@@ -88,17 +89,26 @@ function VolcanoList({ volcanoes, notices }: StatusReport): ReactElement {
   );
 }
 
+function StatusSkeleton(): ReactElement {
+  return (
+    <>
+      <Card isPadded={false}>
+        <Skeleton height={123} radius={0} />
+        <CardSkeleton contentHeight={147} />
+      </Card>
+      <ListSkeleton rowCount={4} rowHeight={63} />
+    </>
+  );
+}
+
 export function StatusSection(): ReactElement {
   const query = useStatusReport();
   const refreshReports = useRefreshReports();
-  const skeleton = [370, 260].map((height) => (
-    <Skeleton key={height} height={height} radius={RADII.card} />
-  ));
   return (
     <ScrollContent isFullWidth onRefresh={refreshReports}>
       <Columns
         first={
-          <ReportView query={query} subject="volcano status" skeleton={skeleton}>
+          <ReportView query={query} subject="volcano status" skeleton={<StatusSkeleton />}>
             {(report) => <VolcanoList {...report} />}
           </ReportView>
         }

@@ -29,11 +29,18 @@ export function createVolcanoStatus(
   const notices = allNotices.filter((notice) => notice.volcano === volcano);
   const levels = allLevels.filter((level) => level.volcano === volcano);
   const level = findNewest([...levels, ...notices].filter(({ alertLevel }) => alertLevel !== null));
+  const activity = findNewest(listPhaseStatements(notices));
+  // Normal means not erupting, so a return to it ends an eruption whose end notice was missed.
+  const isEruptionOver =
+    level?.alertLevel === 'normal' &&
+    activity !== null &&
+    (activity.phase !== 'inactive' || activity.isPaused) &&
+    activity.published < level.published;
   return {
     volcano,
     alertLevel: level?.alertLevel ?? null,
     colorCode: level?.colorCode ?? null,
-    activity: findNewest(listPhaseStatements(notices)),
+    activity: isEruptionOver ? null : activity,
     latestNotice: findNewest(notices),
   };
 }

@@ -51,6 +51,11 @@ export function selectFeaturedVolcanoes(statuses: VolcanoStatus[]): VolcanoStatu
   return sort(featuredStatuses, (status) => -getSeverity(status));
 }
 
+/** Kīlauea is at watch during every summit episode, so for it only a warning is urgent. */
+export function isUrgentStatus({ volcano, alertLevel }: VolcanoStatus): boolean {
+  return alertLevel === 'warning' || (alertLevel === 'watch' && volcano !== 'kilauea');
+}
+
 /** A forecast stands until a later notice states a phase without one. `notices` is oldest first. */
 export function findCurrentForecast(notices: NoticeSummary[], volcano: VolcanoId): string | null {
   const relevantNotices = notices.filter(

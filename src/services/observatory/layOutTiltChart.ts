@@ -9,7 +9,7 @@ import type { TiltTrend } from './findTiltTrends';
 export const VALUE_TICK_COUNT = 5;
 
 /** The space that a label such as "Deflation −33.9" takes, with a margin, in dp. */
-export const TREND_LABEL_SIZE = { width: 96, height: 20 };
+const TREND_LABEL_SIZE = { width: 96, height: 20 };
 
 /** Candidate label centers around a trend's midpoint, in label sizes, nearest first. */
 const LABEL_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4, -4].flatMap((y) =>

@@ -10,7 +10,7 @@ import type { CameraSource } from './cameraSources';
 
 const THUMBNAIL_WIDTH = 560;
 
-interface CameraFrame {
+export interface CameraFrame {
   contentHash: string;
   image: NonNullable<Camera['image']>;
 }

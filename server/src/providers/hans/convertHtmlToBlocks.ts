@@ -56,7 +56,8 @@ function createBlock(tokens: NonNullable<Token>[]): TextBlock {
 
   // HVO writes a heading as a short bold paragraph.
   const blockText = getBlockText({ spans });
-  const isAllBold = spans.every(({ text, isBold }) => isBold || /^[:\s]*$/.test(text));
+  const isAllBold =
+    spans.at(0)?.isBold && spans.every(({ text, isBold }) => isBold || /^[:\s]*$/.test(text));
   return isAllBold && blockText.length <= MAX_HEADING_LENGTH
     ? { kind: 'heading', spans: [{ text: blockText.replace(/\s*:$/, '') }] }
     : { kind: 'paragraph', spans };

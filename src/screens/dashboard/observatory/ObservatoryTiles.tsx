@@ -30,7 +30,7 @@ function KilaueaTile(): ReactElement {
   );
   const statement = status.activity ?? status.latestNotice;
   const sourceText = statement
-    ? `Reported by HVO ${formatAge(statement.published, now)}`
+    ? `HVO, ${formatAge(statement.published, now)}`
     : 'No notice is available';
   const detail = forecastWindow ? `HVO forecast: ${forecastWindow}` : sourceText;
   return (

@@ -7,11 +7,10 @@ import { LinkRow } from '../../../components/ui/LinkRow';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { SegmentedControl, type SegmentOption } from '../../../components/ui/SegmentedControl';
-import { Skeleton } from '../../../components/ui/Skeleton';
+import { CardSkeleton } from '../../../components/observatory/CardSkeletons';
 import { useRefreshReports, useTiltReport } from '../../../hooks/queries/useObservatoryReports';
 import { useNow } from '../../../hooks/useNow';
 import { extendPlotSamples, summarizeTilt } from '../../../services/observatory/summarizeTilt';
-import { RADII } from '../../../styles/tokens';
 import type { TiltPlotId, TiltReport, TiltSample } from '../../../types/observatory';
 import { RecoveryCard } from './RecoveryCard';
 import { TiltChartCard } from './TiltChartCard';
@@ -78,9 +77,7 @@ function TiltContent({ report }: { report: TiltReport }): ReactElement {
 export function TiltSection(): ReactElement {
   const query = useTiltReport();
   const refreshReports = useRefreshReports();
-  const skeleton = [384, 150].map((height) => (
-    <Skeleton key={height} height={height} radius={RADII.card} />
-  ));
+  const skeleton = [280, 40].map((height) => <CardSkeleton key={height} contentHeight={height} />);
   return (
     <ScrollContent isFullWidth onRefresh={refreshReports}>
       <ReportView query={query} subject="summit tilt" skeleton={skeleton}>
