@@ -1,3 +1,4 @@
+import type { PlotDot } from './chart';
 import type { Point } from './geometry';
 
 /** WGS 84 degrees. The start is labelled A, and the end A′. */
@@ -34,6 +35,12 @@ export interface ProfileSample {
   surfaceKm: number;
   crustTopKm: number;
   mohoKm: number;
+}
+
+/** The strongest quake of a cell of the plot. */
+export interface SectionDot extends PlotDot {
+  /** The number of quakes in the cell. */
+  quakeCount: number;
 }
 
 /** SVG path data for the marks whose bins hold a similar number of quakes. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createQuake } from '../../../dev/factories/createQuake';
 import { createSectionLine } from '../../../dev/factories/createSectionLine';
@@ -32,8 +33,6 @@ async function pressButton(name) {
 }
 
 async function performGesture(testId, events) {
-  // Gesture Handler installs the callbacks of the latest render in a timer.
-  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
@@ -61,7 +60,7 @@ it('offers the quakes of the seamount when the region excludes them', async () =
   await openCrossSection({ quakes: [createQuake(), seamountQuake] });
 
   await userEvent.press(screen.getByRole('radio', { name: 'Kamaʻehuakanaloa' }));
-  await pressButton('Include Kamaʻehuakanaloa’s quakes');
+  await pressButton('Include quakes of the seamount Kamaʻehuakanaloa');
 
   expect(await screen.findByText('1 quake')).toBeVisible();
 });
@@ -69,7 +68,11 @@ it('offers the quakes of the seamount when the region excludes them', async () =
 it('leads from a tapped hypocenter to Quake Detail', async () => {
   await openCrossSection();
 
-  await performGesture('section-tap', [{ x: 206, y: 303 }]);
+  await performGesture('section-tap', [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, x: 206, y: 303 },
+    { state: State.END },
+  ]);
   await pressButton(/^Magnitude 3.4/);
 
   expect(await screen.findByText(/^19.280° N/)).toBeOnTheScreen();

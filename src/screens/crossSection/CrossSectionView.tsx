@@ -36,20 +36,21 @@ function PlotWithControls({ size }: { size: Size }): ReactElement {
   const minHeights = MIN_HEIGHTS[isDrawing && !hasTwoColumns ? 'drawing' : 'viewing'];
   const paddingBottom = isInPane ? SPACING.xs : Math.max(insets.bottom, SPACING.md);
   const cardMargins = !isInPane && styles.margins;
+  const controlColumnStyle = isInPane ? styles.paneControlColumn : styles.controlColumn;
   // A short pane shows the whole plot without scrolling.
   const plotCardHeight =
     clampNumber(size.height - PLOT_TEXT_HEIGHT, MIN_HEIGHTS.drawing.plot, minHeights.plot) +
     PLOT_TEXT_HEIGHT * fontScale;
   const plotStyle = hasTwoColumns
     ? styles.plotColumn
-    : [styles.plotRow, { flexBasis: plotCardHeight }];
+    : [styles.plotRow, { height: plotCardHeight }];
 
   return (
     <ScrollView
       contentContainerStyle={[hasTwoColumns ? styles.columns : styles.stack, { paddingBottom }]}
     >
       <SectionCard style={[cardMargins, plotStyle]} />
-      <View style={[styles.stack, hasTwoColumns && styles.controlColumn]}>
+      <View style={[styles.stack, hasTwoColumns && controlColumnStyle]}>
         <LinePicker />
         <Card
           isPadded={false}
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
   columns: { flexGrow: 1, flexDirection: 'row' },
   plotColumn: { flex: 2, marginRight: 0 },
   controlColumn: { flexBasis: 0, minWidth: 340 },
+  paneControlColumn: { flexBasis: 0, minWidth: 260 },
   controlRow: { flexDirection: 'row' },
   sliderColumn: { width: '36%', justifyContent: 'center' },
   paneMap: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, borderRadius: SPACING.md },

@@ -41,7 +41,7 @@ export const SectionPlot = memo(function SectionPlot({
 }: {
   section: Section;
 }): ReactElement {
-  const { catalog, layout, quakes, labels } = section;
+  const { catalog, layout, quakes, dots, labels } = section;
   const { units } = useSettings();
   const isPreview = useIsPreview();
   const selectQuake = useSetAtom(selectedQuakeAtom);
@@ -59,7 +59,7 @@ export const SectionPlot = memo(function SectionPlot({
     .maxDistance(SPACING.md)
     .onStart(({ x, y }) => {
       const point = { x: x - left, y: y - top };
-      const dot = findNearestDot(quakes.hypocenters.listDots(), point, MIN_TOUCH_TARGET / 2);
+      const dot = findNearestDot(dots, point, MIN_TOUCH_TARGET / 2);
       selectQuake(dot && getQuake(catalog, dot.quakeIndex));
     });
 

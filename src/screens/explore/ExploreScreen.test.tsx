@@ -34,7 +34,7 @@ describe('on a phone', () => {
   });
 
   it('opens the preview from a locked tile', async () => {
-    await pressButton('Cross-Section, Slice along any line, locked');
+    await pressButton(/^Cross-Section.*locked$/);
 
     expect(await screen.findByText('Preview')).toBeOnTheScreen();
   });

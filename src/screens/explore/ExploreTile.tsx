@@ -37,15 +37,15 @@ export function ExploreTile({
         <View aria-hidden style={styles.thumbnail}>
           <ThemeContext value={THEMES.dark}>
             <Thumbnail />
+            {isLocked && (
+              <View style={styles.lock}>
+                <Icon icon={Lock} color="textSecondary" size="sm" />
+              </View>
+            )}
           </ThemeContext>
         </View>
         <View style={styles.text}>
-          <View style={styles.titleRow}>
-            <AppText preset="bodyStrong" style={styles.title}>
-              {title}
-            </AppText>
-            {isLocked && <Icon icon={Lock} color="textTertiary" size="sm" />}
-          </View>
+          <AppText preset="bodyStrong">{title}</AppText>
           <AppText preset="caption" color="textSecondary">
             {subtitle}
           </AppText>
@@ -64,6 +64,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   text: { padding: SPACING.md, paddingTop: 10 },
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  lock: { position: 'absolute', right: SPACING.md, bottom: SPACING.sm },
 });

@@ -19,7 +19,7 @@ interface ExploreView {
 export const EXPLORE_VIEWS: Record<PaneViewId, ExploreView> = {
   map: { title: 'Map', subtitle: 'Epicenters from above', icon: MapIcon },
   list: { title: 'Quake List', subtitle: 'Newest, strongest or nearest', icon: List },
-  section: { title: 'Cross-Section', subtitle: 'Slice along any line', icon: Layers, isPaid: true },
+  section: { title: 'Cross-Section', subtitle: 'Slice the island', icon: Layers, isPaid: true },
   cloud: { title: '3D Cloud', subtitle: 'Under the island', icon: Box, isPaid: true },
   spin: { title: 'Spin View', subtitle: 'A slow 360° turn', icon: Rotate3d, isPaid: true },
   globe: { title: 'Globe', subtitle: 'Quakes worldwide', icon: Earth, isPaid: true },

@@ -20,17 +20,15 @@ function buildTestSection(quakes, line = createSectionLine()) {
 
 describe('hypocenters', () => {
   it('plots distance from the start on x and depth on y', () => {
-    const { quakes } = buildTestSection([createQuake({ lat: 19.3, depthKm: 40 })]);
+    const { dots } = buildTestSection([createQuake({ lat: 19.3, depthKm: 40 })]);
 
-    expect(quakes.hypocenters.listDots()).toMatchObject([
-      { x: expect.closeTo(100), y: expect.closeTo(300) },
-    ]);
+    expect(dots).toMatchObject([{ x: expect.closeTo(100), y: expect.closeTo(300) }]);
   });
 
   it('plots a quake above sea level above the zero of the depth axis', () => {
-    const { quakes, layout } = buildTestSection([createQuake({ depthKm: -0.8 })]);
+    const { dots, layout } = buildTestSection([createQuake({ depthKm: -0.8 })]);
 
-    expect(quakes.hypocenters.listDots()[0].y).toBeLessThan(layout.getPoint(0, 0).y);
+    expect(dots[0].y).toBeLessThan(layout.getPoint(0, 0).y);
   });
 
   // One degree of longitude is 104.88 km at 19.4° N.
@@ -50,9 +48,9 @@ describe('hypocenters', () => {
 
   it('locates a selected quake on its own dot', () => {
     const quake = createQuake({ lat: 19.33, lon: -155.26, depthKm: 8 });
-    const { layout, quakes } = buildTestSection([quake]);
+    const { layout, dots } = buildTestSection([quake]);
 
-    expect(quakes.hypocenters.listDots()[0]).toMatchObject(locateQuake(layout, quake));
+    expect(dots[0]).toMatchObject(locateQuake(layout, quake));
   });
 });
 
@@ -60,7 +58,7 @@ describe('dense data', () => {
   it('retains the strongest quake of a cell', () => {
     const section = buildTestSection([2, 4.1, null, 3].map((mag) => createQuake({ mag })));
 
-    expect(section.quakes.hypocenters.listDots()).toHaveLength(1);
+    expect(section.dots).toHaveLength(1);
     expect(getStrongestQuake(section).mag).toBe(4.1);
   });
 

@@ -1,9 +1,10 @@
 import type { QuakeCatalog, QuakeSelection } from '../../types/catalog';
 import type { Size } from '../../types/geometry';
-import type { CrossSectionLine, DensityLayer, SectionLabel } from '../../types/section';
+import type { CrossSectionLine, DensityLayer, SectionDot, SectionLabel } from '../../types/section';
 import type { SlicedTask } from '../../types/slicedTask';
 import { createLabelRequests } from './createLabelRequests';
 import { createSectionLayout, type SectionLayout } from './createSectionLayout';
+import { listDots } from './hypocenterGrid';
 import { intersectStructures } from './intersectStructures';
 import { positionLabels } from './positionLabels';
 import { projectQuakes, type ProjectedQuakes } from './projectQuakes';
@@ -16,6 +17,7 @@ export interface Section {
   catalog: QuakeCatalog;
   layout: SectionLayout;
   quakes: ProjectedQuakes;
+  dots: SectionDot[];
   geology: GeologyPaths;
   hypocenterLayers: DensityLayer[];
   epicenterLayers: DensityLayer[];
@@ -31,15 +33,13 @@ export function* buildSection(
   const layout = createSectionLayout(line, plotSize);
   const structures = intersectStructures(layout.projection, line.widthKm);
   const quakes = yield* projectQuakes(selection, layout);
-  const hypocenterLayers = yield* traceHypocenters(
-    quakes.hypocenters.listDots(),
-    catalog.magnitudes,
-    plotSize,
-  );
+  const dots = yield* listDots(quakes.hypocenters, catalog, layout);
+  const hypocenterLayers = yield* traceHypocenters(dots, catalog.magnitudes, plotSize);
   return {
     catalog,
     layout,
     quakes,
+    dots,
     geology: traceGeology(layout, structures),
     hypocenterLayers,
     epicenterLayers: traceEpicenters(quakes.epicenterCounts, layout),

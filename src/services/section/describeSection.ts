@@ -29,8 +29,8 @@ export function abbreviateEndpointDirection(
   );
 }
 
-export function getStrongestQuake({ catalog, quakes }: Section): Quake | null {
-  const dot = greatest(quakes.hypocenters.listDots(), (dot) => catalog.magnitudes[dot.quakeIndex]);
+export function getStrongestQuake({ catalog, dots }: Section): Quake | null {
+  const dot = greatest(dots, (dot) => catalog.magnitudes[dot.quakeIndex]);
   return dot ? getQuake(catalog, dot.quakeIndex) : null;
 }
 
@@ -38,7 +38,7 @@ export function getStrongestQuake({ catalog, quakes }: Section): Quake | null {
 export function describeQuakeCount({ quakes }: Section): string {
   const { swathCount, unknownDepthCount, outOfRangeCount, hypocenters } = quakes;
   const plottedCount = swathCount - unknownDepthCount - outOfRangeCount;
-  const isGrouped = plottedCount > hypocenters.listDots().length * MIN_NOTED_QUAKES_PER_DOT;
+  const isGrouped = plottedCount > hypocenters.occupiedCount * MIN_NOTED_QUAKES_PER_DOT;
   return formatCount(swathCount, 'quake') + (isGrouped ? ', grouped' : '');
 }
 
@@ -52,8 +52,10 @@ export function describeCaveats({ layout, quakes }: Section): string {
     outOfRangeCount > 0 && `${formatInteger(outOfRangeCount)} out of range`,
   ].filter(Boolean);
   return [
-    `Vertical exaggeration ${exaggerationText}× · Outlines approximate`,
-    omissions.length > 0 ? `Not shown: ${omissions.join(', ')}` : 'Larger dots are stronger quakes',
+    `Vertical exaggeration ${exaggerationText}×. Outlines\u00a0approximate.`,
+    omissions.length > 0
+      ? `Not shown: ${omissions.join(', ')}.`
+      : 'Larger dots are stronger quakes.',
   ].join('\n');
 }
 

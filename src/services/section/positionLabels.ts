@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
 import type { Point, Size } from '../../types/geometry';
 import type { LabelRequest, SectionLabel } from '../../types/section';
-import type { DotGrid } from '../charts/createDotGrid';
+import { countCoveredQuakes, type HypocenterGrid } from './hypocenterGrid';
 
 export const LABEL_LINE_HEIGHT = 13;
 /** The space above the plot that labels of surface features may use, in dp. */
@@ -47,17 +47,18 @@ function isInsidePlot({ x, y }: Point, { width, height }: Size, plotSize: Size):
 export function positionLabels(
   requests: LabelRequest[],
   plotSize: Size,
-  hypocenters: DotGrid,
+  hypocenters: HypocenterGrid,
 ): SectionLabel[] {
   const labels: SectionLabel[] = [];
   for (const { candidates, ...request } of requests) {
     const size = estimateLabelSize(request.text);
     const freeCandidates = candidates
       .filter((center) => isInsidePlot(center, size, plotSize))
-      .map(({ x, y }) => {
-        const topLeft = { x: x - size.width / 2, y: y - size.height / 2 };
-        return { ...request, x, y, coveredQuakeCount: hypocenters.countQuakes(topLeft, size) };
-      })
+      .map((center) => ({
+        ...request,
+        ...center,
+        coveredQuakeCount: countCoveredQuakes(hypocenters, center, size),
+      }))
       .filter((candidate) => !labels.some((label) => doLabelsOverlap(candidate, label)));
     const bestCandidate = least(freeCandidates, (candidate) => candidate.coveredQuakeCount);
     if (bestCandidate) labels.push(bestCandidate);

@@ -1,11 +1,11 @@
 import type { QuakeSelection } from '../../types/catalog';
 import type { SlicedTask } from '../../types/slicedTask';
-import { createDotGrid, type DotGrid } from '../charts/createDotGrid';
 import { processInSlices } from '../scheduling/slicedTasks';
 import type { SectionLayout } from './createSectionLayout';
+import { createHypocenterGrid, type HypocenterGrid } from './hypocenterGrid';
 
 export interface ProjectedQuakes {
-  hypocenters: DotGrid;
+  hypocenters: HypocenterGrid;
   /** The number of epicenters in each 1 dp column of the plot. */
   epicenterCounts: Uint32Array;
   /** Every quake in the swath, including those of the next two counts. */
@@ -14,44 +14,57 @@ export interface ProjectedQuakes {
   outOfRangeCount: number;
 }
 
-/** Adds rows [start, end) of the selection to `result`. Locals keep the loop fast without a JIT. */
+/**
+ * Adds rows [start, end) of the selection to `result`. Hermes has no JIT compiler, so the loop reads
+ * only locals and calls no function for a plotted quake; `| 0` truncates.
+ */
 function projectSlice(
-  { catalog: { lats, lons, depthsKm }, quakeIndexes }: QuakeSelection,
-  { line, projection, topKm, horizontalDpPerKm, verticalDpPerKm }: SectionLayout,
+  { catalog: { lats, lons, depthsKm, magnitudes }, quakeIndexes }: QuakeSelection,
+  { line, projection, size: { width }, topKm, horizontalDpPerKm, verticalDpPerKm }: SectionLayout,
   [start, end]: [number, number],
   result: ProjectedQuakes,
 ): void {
-  const { startLat, startLon, maxDepthKm } = line;
-  const { lengthKm } = projection;
+  const { startLat, startLon, widthKm, maxDepthKm } = line;
   const { alongPerLat, alongPerLon, acrossPerLat, acrossPerLon } = projection.coefficients;
-  const { epicenterCounts } = result;
-  const { addQuake } = result.hypocenters;
-  const maxAcrossKm = line.widthKm / 2;
-  const minAcrossKm = -maxAcrossKm;
-  let swathCount = 0;
+  const { epicenterCounts, hypocenters } = result;
+  const { cellSide, columnCount, quakeCounts, strongestIndexes, occupiedCells } = hypocenters;
+  const lineAcrossKm = startLat * acrossPerLat + startLon * acrossPerLon;
+  const minAcrossKm = lineAcrossKm - widthKm / 2;
+  const maxAcrossKm = lineAcrossKm + widthKm / 2;
+  const xPerLat = alongPerLat * horizontalDpPerKm;
+  const xPerLon = alongPerLon * horizontalDpPerKm;
+  const startX = startLat * xPerLat + startLon * xPerLon;
+  const rowsPerKm = verticalDpPerKm / cellSide;
+  let { swathCount } = result;
+  let { occupiedCount } = hypocenters;
 
   for (let position = start; position < end; position++) {
     const quakeIndex = quakeIndexes[position];
-    const latOffset = lats[quakeIndex] - startLat;
-    const lonOffset = lons[quakeIndex] - startLon;
-    const acrossKm = latOffset * acrossPerLat + lonOffset * acrossPerLon;
-    if (acrossKm > maxAcrossKm || acrossKm < minAcrossKm) continue;
-    const alongKm = latOffset * alongPerLat + lonOffset * alongPerLon;
-    if (alongKm < 0 || alongKm > lengthKm) continue;
+    const lat = lats[quakeIndex];
+    const lon = lons[quakeIndex];
+    const acrossKm = lat * acrossPerLat + lon * acrossPerLon;
+    if (acrossKm < minAcrossKm || acrossKm > maxAcrossKm) continue;
+    const x = lat * xPerLat + lon * xPerLon - startX;
+    if (x < 0 || x > width) continue;
 
-    const x = alongKm * horizontalDpPerKm;
-    const depthKm = depthsKm[quakeIndex];
     swathCount++;
     epicenterCounts[x | 0]++;
-    if (depthKm >= topKm && depthKm <= maxDepthKm) {
-      addQuake(x, (depthKm - topKm) * verticalDpPerKm, quakeIndex);
-    } else if (Number.isNaN(depthKm)) {
-      result.unknownDepthCount++;
-    } else {
-      result.outOfRangeCount++;
+    const depthKm = depthsKm[quakeIndex];
+    if (!(depthKm >= topKm && depthKm <= maxDepthKm)) {
+      result[Number.isNaN(depthKm) ? 'unknownDepthCount' : 'outOfRangeCount']++;
+      continue;
+    }
+
+    const cellIndex = (((depthKm - topKm) * rowsPerKm) | 0) * columnCount + ((x / cellSide) | 0);
+    if (quakeCounts[cellIndex]++ === 0) {
+      occupiedCells[occupiedCount++] = cellIndex;
+      strongestIndexes[cellIndex] = quakeIndex;
+    } else if (magnitudes[quakeIndex] > magnitudes[strongestIndexes[cellIndex]]) {
+      strongestIndexes[cellIndex] = quakeIndex;
     }
   }
-  result.swathCount += swathCount;
+  result.swathCount = swathCount;
+  hypocenters.occupiedCount = occupiedCount;
 }
 
 /** Projects the quakes of the swath onto the plot and bins them, in one pass over the columns. */
@@ -59,11 +72,9 @@ export function* projectQuakes(
   selection: QuakeSelection,
   layout: SectionLayout,
 ): SlicedTask<ProjectedQuakes> {
-  // The extra dp retains a quake on the far edge of an axis despite floating-point rounding.
-  const gridSize = { width: layout.size.width + 1, height: layout.size.height + 1 };
   const result = {
-    hypocenters: createDotGrid(gridSize, selection.catalog.magnitudes),
-    epicenterCounts: new Uint32Array(Math.ceil(gridSize.width)),
+    hypocenters: createHypocenterGrid(layout.size),
+    epicenterCounts: new Uint32Array(Math.floor(layout.size.width) + 1),
     swathCount: 0,
     unknownDepthCount: 0,
     outOfRangeCount: 0,

@@ -1,9 +1,8 @@
 import { quantile, range } from 'd3-array';
 import { scaleLog } from 'd3-scale';
 import type { Size } from '../../types/geometry';
-import type { DensityLayer } from '../../types/section';
+import type { DensityLayer, SectionDot } from '../../types/section';
 import type { SlicedTask } from '../../types/slicedTask';
-import type { BinnedDot } from '../charts/createDotGrid';
 import { traceEllipse } from '../charts/traceEllipse';
 import { clampNumber } from '../geometry/clampNumber';
 import { decodeMagnitude } from '../quakes/magnitude';
@@ -48,7 +47,7 @@ function getLayer(layers: DensityLayer[], count: number, opaqueCount: number): D
 
 /** Returns dots sized by magnitude, more opaque where their cells hold more quakes. */
 export function* traceHypocenters(
-  dots: BinnedDot[],
+  dots: SectionDot[],
   magnitudes: Int16Array,
   plotSize: Size,
 ): SlicedTask<DensityLayer[]> {
