@@ -1,8 +1,8 @@
 import { getMember, parseText } from '../quakes/featureProperties';
 import { ImportError } from './ImportError';
-import { scanJson } from './scanJson';
+import { scanJson, START_POSITION } from './scanJson';
 
-/** Bounds the text that each chunk rescans, which keeps the total time linear. */
+/** Bounds the text that each chunk copies and reparses, which keeps the total time linear. */
 const MAX_PENDING_LENGTH = 1_000_000;
 const MAX_GUESSED_BRACE_COUNT = 16;
 
@@ -21,24 +21,6 @@ function parseJsonOrNull(text: string): unknown {
   }
 }
 
-/** Returns the index after the `[` of the top-level `features` member, or -1 if it is yet to come. */
-function findFeaturesStart(text: string): number {
-  if (/^\s*\[/.test(text)) throw new ImportError('notFeatureCollection');
-  if (/^\s*[^\s{]/.test(text)) throw new ImportError('invalidJson');
-  let startIndex = -1;
-  let previousToken = '';
-  scanJson(text, (token, endIndex, depth) => {
-    if (depth === 0) throw new ImportError('notFeatureCollection');
-    if (token === '[' && depth === 2 && previousToken.toLowerCase() === '"features"') {
-      startIndex = endIndex;
-      return 'stop';
-    }
-    previousToken = token;
-    return 'continue';
-  });
-  return startIndex;
-}
-
 /** Returns the index of the comma in the last `},{` of `text`, or -1. It can be inside a feature. */
 function guessLastSeparator(text: string): number {
   const separatorPattern = /\}\s*,\s*\{/y;
@@ -52,26 +34,51 @@ function guessLastSeparator(text: string): number {
   return -1;
 }
 
-/** Returns the index of the last comma between two features, or -1. `text` starts at a feature. */
-function findLastSeparator(text: string): number {
-  let separatorIndex = -1;
-  scanJson(text, (token, endIndex, depth) => {
-    if (token === ',' && depth === 0) separatorIndex = endIndex - 1;
-    return depth < 0 ? 'stop' : 'continue';
-  });
-  return separatorIndex;
-}
-
 export function createFeatureParser(): FeatureParser {
   /** The text through the `[` of `features`; empty until that is found. */
   let header = '';
+  /** After the header, this starts at a feature. */
   let pendingText = '';
+  let scanPosition = START_POSITION;
+
+  function discardText(endIndex: number): void {
+    pendingText = pendingText.slice(endIndex);
+    scanPosition = START_POSITION;
+  }
+
+  /** Returns the index after the `[` of the top-level `features` member, or -1. */
+  function findFeaturesStart(): number {
+    if (/^\s*\[/.test(pendingText)) throw new ImportError('notFeatureCollection');
+    if (/^\s*[^\s{]/.test(pendingText)) throw new ImportError('invalidJson');
+    let startIndex = -1;
+    let previousToken = '';
+    scanPosition = scanJson(pendingText, scanPosition, (token, endIndex, depth) => {
+      if (depth === 0) throw new ImportError('notFeatureCollection');
+      if (token === '[' && depth === 2 && previousToken.toLowerCase() === '"features"') {
+        startIndex = endIndex;
+        return 'stop';
+      }
+      previousToken = token;
+      return 'continue';
+    });
+    return startIndex;
+  }
+
+  /** Returns the index of the last comma between two features, or -1. */
+  function findLastSeparator(): number {
+    let separatorIndex = -1;
+    scanPosition = scanJson(pendingText, scanPosition, (token, endIndex, depth) => {
+      if (token === ',' && depth === 0) separatorIndex = endIndex - 1;
+      return depth < 0 ? 'stop' : 'continue';
+    });
+    return separatorIndex;
+  }
 
   /** Consumes the features before `separatorIndex`. Returns null if they are not valid JSON. */
   function takeFeatures(separatorIndex: number): unknown[] | null {
     const features = parseJsonOrNull(`[${pendingText.slice(0, separatorIndex)}]`);
     if (!Array.isArray(features)) return null;
-    pendingText = pendingText.slice(separatorIndex + 1);
+    discardText(separatorIndex + 1);
     return features;
   }
 
@@ -81,7 +88,7 @@ export function createFeatureParser(): FeatureParser {
     const guessedFeatures = guessedIndex < 0 ? null : takeFeatures(guessedIndex);
     if (guessedFeatures) return guessedFeatures;
 
-    const separatorIndex = findLastSeparator(pendingText);
+    const separatorIndex = findLastSeparator();
     const features = separatorIndex < 0 ? [] : takeFeatures(separatorIndex);
     if (!features) throw new ImportError('invalidJson');
     return features;
@@ -92,10 +99,10 @@ export function createFeatureParser(): FeatureParser {
       if (pendingText.length > MAX_PENDING_LENGTH) throw new ImportError('valueTooLarge');
       pendingText += text;
       if (header === '') {
-        const startIndex = findFeaturesStart(pendingText);
+        const startIndex = findFeaturesStart();
         if (startIndex < 0) return [];
         header = pendingText.slice(0, startIndex);
-        pendingText = pendingText.slice(startIndex);
+        discardText(startIndex);
       }
       return takeCompleteFeatures();
     },
@@ -105,7 +112,8 @@ export function createFeatureParser(): FeatureParser {
       if (text.trim() === '') throw new ImportError('emptyFile');
       const document = parseJsonOrNull(text);
       if (document === null) {
-        throw new ImportError(scanJson(text) > 0 ? 'truncatedJson' : 'invalidJson');
+        const { depth } = scanJson(text, START_POSITION);
+        throw new ImportError(depth > 0 ? 'truncatedJson' : 'invalidJson');
       }
       const features = getMember(document, 'features');
       const type = parseText(getMember(document, 'type'));
