@@ -27,7 +27,7 @@ async function updateOnNextDay() {
 beforeEach(async () => {
   server = await createTestServer();
   server.providers.usgs.hasBackgroundQuakes = false;
-  server.providers.fdsn.historyQuakeCount = 2400;
+  server.providers.fdsn.historyQuakeCount = 1200;
 });
 
 afterEach(() => server.destroyServer());
@@ -45,7 +45,7 @@ it('resumes after the last stored page when a request fails', async () => {
   await updateCatalog(server.context);
 
   expect(fdsn.requests.filter(({ startTime }) => startTime === CATALOG_START_TIME)).toHaveLength(1);
-  expect((await downloadCatalog()).count).toBe(2400);
+  expect((await downloadCatalog()).count).toBe(1200);
 });
 
 describe('after a file is published', () => {
@@ -96,6 +96,6 @@ describe('after a file is published', () => {
 
     await expect(updateOnNextDay()).rejects.toThrow('503');
 
-    expect((await downloadCatalog()).count).toBe(2401);
+    expect((await downloadCatalog()).count).toBe(1201);
   });
 });

@@ -11,7 +11,7 @@ export const CATALOG_START_TIME = Date.UTC(1900, 0, 1);
 export const FDSN_REQUEST_INTERVAL_MS = SECOND_MS;
 
 /** USGS allows 20,000, but parsing a response of that size blocks the event loop. */
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
 const pageSchema = z.object({ features: z.array(z.unknown()) });
