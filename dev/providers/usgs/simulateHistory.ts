@@ -44,6 +44,12 @@ const ZONES = Object.values(SEISMIC_ZONES);
 const CUMULATIVE_RATES = cumsum(ZONES, (zone) => zone.quakesPerDay);
 const TOTAL_WEIGHT = sum(ERAS, (era) => era.weight);
 
+/** Rounding the cumulative count makes the eras add up to exactly `totalCount`. */
+function countQuakesBefore(eraIndex: number, totalCount: number): number {
+  const weight = sum(ERAS.slice(0, eraIndex), (era) => era.weight);
+  return Math.round((totalCount * weight) / TOTAL_WEIGHT);
+}
+
 function drawZone({ activeZones }: Era, random: () => number): SeismicZone {
   if (activeZones && random() < ACTIVE_ZONE_SHARE) {
     return activeZones[Math.floor(random() * activeZones.length)];
@@ -64,7 +70,9 @@ export function* simulateHistory(
     const nextEra = ERAS.at(eraIndex + 1);
     const eraStart = Date.parse(era.startDate);
     const eraEnd = nextEra ? Date.parse(nextEra.startDate) : history.endTime;
-    const quakeCount = Math.round((history.quakeCount * era.weight) / TOTAL_WEIGHT);
+    const quakeCount =
+      countQuakesBefore(eraIndex + 1, history.quakeCount) -
+      countQuakesBefore(eraIndex, history.quakeCount);
     const intervalMs = (eraEnd - eraStart) / quakeCount;
 
     const firstIndex = Math.max(0, Math.floor((timeWindow.start - eraStart) / intervalMs));
