@@ -4,7 +4,7 @@ import { LIVE_SOURCES } from '../../services/quakes/liveSources';
 import { isRelativeRange } from '../../services/quakes/timeRanges';
 import { liveViewRecord, type LiveView } from '../../services/storage/liveViewRecord';
 import type { DataSource, HistoricData, LiveSourceId } from '../../types/dataSource';
-import type { Filter, LiveFilter } from '../../types/filter';
+import type { Filter, LiveFilter, RegionId } from '../../types/filter';
 import { servicesAtom } from './servicesAtom';
 
 /** Keeps its value while a historic source is open, so that returning to live restores it. */
@@ -39,9 +39,13 @@ export const filterAtom = atom(
   },
 );
 
+/** While a screen changes the live region temporarily, the region that it will restore. */
+export const restoredRegionAtom = atom<RegionId | null>(null);
+
 /** Makes the current live source, region and range those of the next launch. */
 export const saveLiveViewAtom = atom(null, (get) => {
-  const { sourceId, region, range } = get(liveViewAtom);
+  const { sourceId, range } = get(liveViewAtom);
+  const region = get(restoredRegionAtom) ?? get(liveViewAtom).region;
   get(servicesAtom)
     .recordStore.updateRecord(liveViewRecord, () => ({ sourceId, region, range }))
     // The choice is already in effect; a failed write changes only the next launch's view.
