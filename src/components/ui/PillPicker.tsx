@@ -1,12 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../../hooks/DependencyContext';
 import { SPACING } from '../../styles/tokens';
@@ -24,7 +17,7 @@ interface PillPickerProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A horizontally scrolling radio group, which opens with the selected pill in view. */
+/** A horizontally scrolling radio group, which keeps the selected pill in view. */
 export function PillPicker<Value extends string | null>({
   label,
   options,
@@ -35,11 +28,14 @@ export function PillPicker<Value extends string | null>({
   const { playSelectionHaptic } = useServices();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [pillOffsets, setPillOffsets] = useState(new Map<Value, number>());
+  const selectedOffset = pillOffsets.get(value);
 
-  function scrollToPill({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const x = Math.max(0, layout.x - SELECTED_PILL_OFFSET);
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    const x = Math.max(0, selectedOffset - SELECTED_PILL_OFFSET);
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }
+  }, [selectedOffset, isMotionReduced]);
 
   function selectOption(option: SegmentOption<Value>): void {
     playSelectionHaptic();
@@ -56,10 +52,12 @@ export function PillPicker<Value extends string | null>({
       style={[styles.picker, style]}
       contentContainerStyle={styles.pills}
     >
-      {options.map((option) => (
+      {options.map((option, optionIndex) => (
         <View
-          key={String(option.value)}
-          onLayout={option.value === value ? scrollToPill : undefined}
+          key={`${optionIndex}:${option.value}`}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setPillOffsets((offsets) => new Map(offsets).set(option.value, layout.x))
+          }
         >
           <Pill
             text={option.label}
