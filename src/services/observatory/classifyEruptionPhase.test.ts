@@ -10,6 +10,9 @@ const FORECASTS = [
 
 const SYNOPSES_BY_PHASE = {
   fountaining: [
+    'The pause in the eruption ended at dawn when episode 12 began.',
+    'Episode 12 began at dawn and the plume is over Pāhala.',
+    'Precursory activity escalated into sustained fountaining at dawn.',
     'Episode 12 began in the crater at 4:10 a.m. HST on May 3.',
     'Epsiode 12 began at dawn, and fountains are 300 feet high.',
     'Episode 12, which started before dawn, continues this afternoon.',
@@ -24,6 +27,7 @@ const SYNOPSES_BY_PHASE = {
     'The rift eruption continues. Fountains reached 50 m overnight. The summit is not erupting.',
   ],
   lavaActive: [
+    'Precursory activity began with fountains 15 feet high.',
     'Precursory activity ahead of episode 12 began around noon.',
     'Low dome fountains are feeding a short flow.',
     'The summit eruption is paused. Precursory overflows started last night.',
@@ -34,6 +38,10 @@ const SYNOPSES_BY_PHASE = {
     'The lava lake remains active.',
   ],
   inactive: [
+    'Episode 12 began at dawn but stopped at noon.',
+    'The pause in the eruption continues.',
+    'The eruption is paused. Lava is visible deep in the vent.',
+    'The eruption is paused. The episode 13 fountaining window continues through Friday.',
     'Episode 12 began at 4 a.m. and ended at 1 p.m. after nine hours of fountaining.',
     'Episode 12 began at 4 a.m. It stopped at noon. Fountains reached 900 feet.',
     'Episode 12 ended at noon and inflation began at once.',
@@ -51,6 +59,7 @@ const SYNOPSES_BY_PHASE = {
     'Inflation toward episode 12 continues.',
     'A new episode of deflation began overnight.',
     'An earthquake swarm began beneath the summit and ended by dawn.',
+    'A fissure here erupted in July 1974.',
     'Historically, fissures have erupted in this area.',
     ...FORECASTS,
   ],

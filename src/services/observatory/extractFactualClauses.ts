@@ -1,12 +1,13 @@
-/** A negation or a forecast applies no further than one of these. */
-const CLAUSE_BOUNDARY = /;|, and |\b(?:but|while|although|though|however|whereas)\b/i;
+/** Limits a negation or a forecast. A verb directly after it still has the preceding subject. */
+const CLAUSE_BOUNDARY =
+  /(?:;|, and\b|\b(?:but|while|although|though|however|whereas)\b)(?! (?:then|has|have|is|are|was|ended|stopped|paused|ceased)\b)/i;
 
-const PHRASE_BOUNDARY = /(?=, | (?:and|with|which|that) )/i;
+const PHRASE_BOUNDARY = /(?=, | (?:and|but|with|which|that) )/i;
 
 const NEGATION = /\b(?:no(?! longer)|not|neither|nor|none|without|cannot|yet to)\b|n['’]t\b/i;
 
 const FORECAST_OR_GENERALIZATION =
-  /(?<!\bas )\b(?:forecast|expect|anticipat|predict|(?:un)?likely|possib|potential|probab|imminent|approaching|unclear|uncertain|typical|usual|general|historic)|\b(?:will|would|could|might|should|can|if|whether|next|once)\b/i;
+  /(?<!\bas )\b(?:forecast|expect|anticipat|predict|(?:un)?likely|possib|potential|probab|imminent|approaching|unclear|uncertain|typical|usual|general|historic)|\b(?:will|would|could|might|should|can|if|whether|next|once|window)\b/i;
 
 /** Case-sensitive, to exclude the month. */
 const MODAL_MAY = /\bmay\b/;

@@ -25,19 +25,23 @@ const ERUPTION = String.raw`${AS_SUBJECT}(?:eruptions?|eruptive activity)`;
 const LAVA = String.raw`(?:lava(?! fountain)|over[fl]+ow\w*|(?<!(?:gas|debris|mud) )flows?|fissures?|new vents?)`;
 const STARTS_OR_CONTINUES = String.raw`(?:began|begun|begins|(?:re)?started|commenced|resumed|continu\w+|underway|in progress|(?:is|are|remains?) (?:still )?(?:ongoing|active|occurring|starting|beginning))`;
 const ERUPTS = String.raw`(?:${STARTS_OR_CONTINUES}|erupt(?:s|ed|ing)|feed\w*|fed|produc\w+|opened|occurr\w+|reach\w*|advanc\w+|flowing|moving|overflowed|active|visible|observed|contained)`;
-const ENDS = String.raw`(?<!(?:that|which|pause) )(?:ended|ending at|paused|stopped|ceased|halted|concluded|finished|lasted|(?:is|are) (?:now )?over(?! \d)|inactive|no longer (?:erupting|active|fountaining)|(?:in|entered) a pause|on pause)`;
+const ENDS = String.raw`(?<!(?:that|which) |\bpause\b.{0,40})(?:ended|ending at|to an end|paused|stopped|ceased|halted|concluded|finished|lasted|(?:is|are|was) (?:now )?over(?! (?!by|at|and)\S)|inactive|no longer (?:erupting|active|fountaining|flowing)|(?:in|entered) a pause|on pause)`;
 
 const FOUNTAINING = createPattern(
   String.raw`${FOUNTAINS}\b.*\b${STARTS_OR_CONTINUES}`,
   String.raw`${AS_SUBJECT}fountain(?:s|ing)?\b.*\b(?:reach\w*|feeding|erupting|rising|active|visible|\d+ ?(?:m|meters|ft|feet))`,
   String.raw`(?:is|are|began|started) (?:\w+ly |now |still )?fountaining`,
   String.raw`(?:producing|feeding|erupting|with) (?:\w+ ){0,2}fountains`,
+);
+
+const FOUNTAINING_ONSET = createPattern(
+  String.raw`(?:transitioned|escalated|grew) (?:in)?to (?:\w+ ){0,2}fountain\w+`,
   String.raw`mark\w+ the (?:start|onset|beginning) of episode`,
   String.raw`(?:start|onset) of episode \d+ (?:\w+ ){0,2}(?:occurred|was) at`,
 );
 
 const LAVA_ACTIVITY = createPattern(
-  String.raw`${AS_SUBJECT}precursory (?:\S+ ){0,2}(?:activity|erupt\w+|\w*flows?)`,
+  String.raw`${AS_SUBJECT}precursory (?:\S+ ){0,2}(?:activity|erupt\w+|\w*flows?|to)`,
   String.raw`(?:is|are|began|started|resumed) (?:\w+ly |now |still )?erupting`,
   String.raw`${ERUPTION}\b.*\b${STARTS_OR_CONTINUES}`,
   String.raw`${LAVA}\b.*\b${ERUPTS}`,
@@ -48,6 +52,7 @@ const LAVA_END = createPattern(String.raw`(?:precursory|${LAVA})\b.*\b${ENDS}`);
 const ERUPTION_END = createPattern(
   String.raw`(?:epi\w+|eruption|eruptive|fountain\w*|volcano|it)\b.*\b${ENDS}`,
   'no longer erupting',
+  String.raw`pause\b.*\bcontinues`,
 );
 
 const ABSENCE = createPattern(
@@ -58,8 +63,11 @@ const ABSENCE = createPattern(
 const AREA = createPattern('outside', 'elsewhere', 'other', 'rift');
 
 const PRESENT_TENSE = createPattern(
-  'is|are|continues?|remains?|resumed|restarted|ha(?:s|ve) begun',
+  'continues?|resumed|restarted|ha(?:s|ve) begun',
+  String.raw`(?:is|are|remains?) (?:\w+ly |now |still )?(?:\w+ing|active|underway|in progress)`,
 );
+
+const PRECURSORY = /precursory/i;
 
 /** Fountains of a few meters accompany overflows and are not a fountaining episode. */
 const MINOR_FOUNTAINS =
@@ -68,18 +76,22 @@ const MINOR_FOUNTAINS =
 /** Describes an earlier eruption or what it left behind. */
 const AFTERMATH = createPattern(
   String.raw`(?:previous|last|prior|past|earlier|most recent) (?:\w+ing )?(?:episodes?|erupt\w+)`,
+  String.raw`erupted in (?:\w+ )?\d{4}`,
   String.raw`cool\w*|residual|flows from (?:the )?(?:episode|\d{4})`,
 );
 
 function classifyClause(clause: string): Pick<Observation, 'activity' | 'state'> | null {
-  const isPrecursory = /precursory/i.test(clause);
+  const isPrecursory = PRECURSORY.test(clause);
   if (ERUPTION_END.test(clause) && !isPrecursory)
     return { activity: 'fountaining', state: 'ended' };
   if (LAVA_END.test(clause)) return { activity: 'lavaActive', state: 'ended' };
 
   // HVO calls an eruption paused between episodes even while precursory lava flows.
   const state = isPrecursory || PRESENT_TENSE.test(clause) ? 'ongoing' : 'reported';
-  if (FOUNTAINING.test(clause)) return { activity: 'fountaining', state };
+  const [textBeforePrecursory] = clause.split(PRECURSORY);
+  if (FOUNTAINING.test(textBeforePrecursory) || FOUNTAINING_ONSET.test(clause)) {
+    return { activity: 'fountaining', state };
+  }
   return LAVA_ACTIVITY.test(clause) ? { activity: 'lavaActive', state } : null;
 }
 

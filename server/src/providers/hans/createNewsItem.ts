@@ -50,7 +50,10 @@ function classifyNotice(
   const isEventNotice = type === 'activityNotice' || type === 'statusReport';
   const isConclusive = classification.phase === 'inactive' || findEpisodeNumber(synopsis) !== null;
   if (!isEventNotice || isConclusive) return classification;
-  return classifyEruptionPhase([synopsis, ...paragraphs.slice(0, LEAD_PARAGRAPH_COUNT)].join(' '));
+  const leadText = [synopsis, ...paragraphs.slice(0, LEAD_PARAGRAPH_COUNT)].join(' ');
+  const leadClassification = classifyEruptionPhase(leadText);
+  // The body recounts earlier endings, so it can add activity but never cancel it.
+  return leadClassification.phase === 'inactive' ? classification : leadClassification;
 }
 
 export function createNewsItem(header: NoticeHeader, section: NoticeSection): NewsItem {

@@ -68,6 +68,16 @@ it.each([
   },
 );
 
+it('does not let an earlier ending in the body cancel the synopsis', () => {
+  const [item] = parseKilaueaNotice(
+    'VAN',
+    'Overflows occurred today.',
+    '<p>Episode 7 ended in June.</p>',
+  );
+
+  expect(item.phase).toBe('lavaActive');
+});
+
 it.each([[null], [[]], [{ error: 'Unknown method' }]])('rejects the response %j', (body) => {
   expect(() => parseNoticeSearch(body)).toThrow();
 });
