@@ -32,6 +32,10 @@ export function DashboardScreen(): ReactElement {
               <VolcanoBanners />
               <OverviewCard />
               <SwarmBanners />
+            </>
+          }
+          second={
+            <>
               <ObservatoryTiles />
               <ListGroup>
                 <ListRow
@@ -40,10 +44,6 @@ export function DashboardScreen(): ReactElement {
                   onPress={() => navigation.navigate('FeltShaking')}
                 />
               </ListGroup>
-            </>
-          }
-          second={
-            <>
               <LatestQuakes />
               <Headline />
             </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CameraGrid } from '../../components/observatory/CameraGrid';
+import { CardSkeleton } from '../../components/observatory/CardSkeletons';
 import { LevelExplanations } from '../../components/observatory/LevelExplanations';
 import { NoticeRow } from '../../components/observatory/NoticeRow';
 import { ReportView } from '../../components/observatory/ReportView';
@@ -9,7 +10,6 @@ import { Columns } from '../../components/ui/Columns';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { CardSkeleton } from '../../components/observatory/CardSkeletons';
 import { useRefreshFeeds } from '../../hooks/queries/useFeedPolling';
 import {
   useCameraReport,

@@ -1,13 +1,13 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ListSkeleton } from '../../components/observatory/CardSkeletons';
 import { NoticeArticle } from '../../components/observatory/NoticeArticle';
 import { NoticeRow } from '../../components/observatory/NoticeRow';
 import { ReportView } from '../../components/observatory/ReportView';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Pill } from '../../components/ui/Pill';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { ListSkeleton } from '../../components/observatory/CardSkeletons';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useNewsReport, useRefreshReports } from '../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

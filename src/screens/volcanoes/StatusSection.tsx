@@ -25,7 +25,6 @@ import {
   selectFeaturedVolcanoes,
 } from '../../services/observatory/describeVolcanoStatus';
 import { VOLCANO_PROFILES } from '../../services/observatory/volcanoProfiles';
-import { RADII } from '../../styles/tokens';
 import type { NoticeSummary, StatusReport, VolcanoStatus } from '../../types/observatory';
 
 function getSubtitle(status: VolcanoStatus): string {

@@ -1,13 +1,13 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FountainAlertRow } from '../../../components/alerts/FountainAlertRow';
+import { CardSkeleton } from '../../../components/observatory/CardSkeletons';
 import { ReportView } from '../../../components/observatory/ReportView';
 import { Columns } from '../../../components/ui/Columns';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { SegmentedControl, type SegmentOption } from '../../../components/ui/SegmentedControl';
-import { CardSkeleton } from '../../../components/observatory/CardSkeletons';
 import { useRefreshReports, useTiltReport } from '../../../hooks/queries/useObservatoryReports';
 import { useNow } from '../../../hooks/useNow';
 import { extendPlotSamples, summarizeTilt } from '../../../services/observatory/summarizeTilt';
