@@ -28,14 +28,14 @@ export function binIntoVoxels(
   'worklet';
   const stepCount = cumulativeCounts.length;
   const strongestIndexes = new Uint32Array(quakeIndexes.length);
-  const quakeCounts = new Uint32Array(quakeIndexes.length);
-  const startSteps = new Uint16Array(quakeIndexes.length);
-  const endSteps = new Uint16Array(quakeIndexes.length).fill(stepCount);
+  const quakeCounts = new Float32Array(quakeIndexes.length);
+  const startSteps = new Float32Array(quakeIndexes.length);
+  const endSteps = new Float32Array(quakeIndexes.length).fill(stepCount);
   const columnsPerDegreeByRow = new Float64Array(GRID_SIZE);
 
   // A hash table with linear probing, from voxel to latest point. Without a JIT compiler, a Map
   // takes most of the running time. It is at most half full, and cell 0 marks an empty slot.
-  const slotMask = 2 ** Math.ceil(Math.log2(2 * quakeIndexes.length + 1)) - 1;
+  const slotMask = (1 << Math.ceil(Math.log2(2 * quakeIndexes.length + 1))) - 1;
   const slotCells = new Int32Array(slotMask + 1);
   const slotLayers = new Int32Array(slotMask + 1);
   const slotPointIndexes = new Int32Array(slotMask + 1);
@@ -82,8 +82,8 @@ export function binIntoVoxels(
 
   return {
     quakeIndexes: strongestIndexes.slice(0, pointCount),
-    quakeCounts: new Float32Array(quakeCounts.subarray(0, pointCount)),
-    startSteps: new Float32Array(startSteps.subarray(0, pointCount)),
-    endSteps: new Float32Array(endSteps.subarray(0, pointCount)),
+    quakeCounts: quakeCounts.slice(0, pointCount),
+    startSteps: startSteps.slice(0, pointCount),
+    endSteps: endSteps.slice(0, pointCount),
   };
 }

@@ -21,17 +21,17 @@ export function countByTimeStep(
 ): Uint32Array {
   'worklet';
   const cumulativeCounts = new Uint32Array(LAST_TIME_STEP + 1);
-  let low = 0;
+  const totalCount = quakeIndexes.length;
+  // A jump search, whose best stride is the square root of the mean count per step.
+  const stride = Math.ceil(Math.sqrt(totalCount / LAST_TIME_STEP));
+  let count = 0;
   for (let timeStep = 0; timeStep <= LAST_TIME_STEP; timeStep++) {
     const stepTime = getStepTime(timeStep, timeWindow);
-    // A binary search; a worklet cannot call d3's.
-    let high = quakeIndexes.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (times[quakeIndexes[middle]] <= stepTime) low = middle + 1;
-      else high = middle;
+    while (count + stride < totalCount && times[quakeIndexes[count + stride]] <= stepTime) {
+      count += stride;
     }
-    cumulativeCounts[timeStep] = low;
+    while (count < totalCount && times[quakeIndexes[count]] <= stepTime) count++;
+    cumulativeCounts[timeStep] = count;
   }
   return cumulativeCounts;
 }
