@@ -9,6 +9,7 @@ import {
   renderScene,
 } from '../../../dev/testing/sceneActions';
 import { createServicesWithQuakes } from '../../../dev/testing/serveQuakes';
+import { liveViewRecord } from '../../services/storage/liveViewRecord';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -94,6 +95,19 @@ describe('Globe', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Region: Big Island' })).toBeVisible();
+  });
+
+  it('does not save Worldwide along with a change of range', async () => {
+    const services = createServicesWithQuakes([createQuake()]);
+    await renderScene(services, 'globe');
+
+    await pressButton(/^Time range/);
+    await userEvent.press(screen.getByRole('radio', { name: '7 days' }));
+
+    expect(services.recordStore.getRecord(liveViewRecord)).toMatchObject({
+      region: 'bigIsland',
+      range: 'd7',
+    });
   });
 
   it('applies the depth exaggeration', async () => {
