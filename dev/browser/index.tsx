@@ -1,3 +1,4 @@
+import '../disableReactTracing';
 import { registerRootComponent } from 'expo';
 import { version as appVersion } from '../../package.json';
 import { App } from '../../src/App';
