@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: RADII.card - SPACING.xs,
   },
-  caveats: { minHeight: 2 * TEXT_PRESETS.footnote.lineHeight },
+  // The exaggeration depends on this text's height, so its digits must not change where it wraps.
+  caveats: { minHeight: 2 * TEXT_PRESETS.footnote.lineHeight, fontVariant: ['tabular-nums'] },
 });

@@ -63,7 +63,7 @@ describe('dense data', () => {
   });
 
   it('says that quakes are grouped', () => {
-    expect(describeQuakeCount(buildTestSection(createQuakes(20)))).toBe('20 quakes, grouped');
+    expect(describeQuakeCount(buildTestSection(createQuakes(1001)))).toBe('1,001 quakes, grouped');
   });
 
   it('draws at most six paths of dots', () => {

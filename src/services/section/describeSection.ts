@@ -10,8 +10,8 @@ import { computeBearingDegrees } from '../geometry/greatCircle';
 import type { Section } from './buildSection';
 import { getEndpoint } from './sectionLine';
 
-/** Below this ratio of quakes to dots, binning hides no more than overlapping dots would. */
-const MIN_NOTED_QUAKES_PER_DOT = 1.5;
+/** Up to this count, binning hides little more than overlapping dots would. */
+const MAX_UNGROUPED_COUNT = 1000;
 
 /** Returns the compass direction of an endpoint from the other one. Example: `southwest`. */
 function describeEndpointDirection(line: LineEndpoints, endpointName: EndpointName): string {
@@ -36,23 +36,28 @@ export function getStrongestQuake({ catalog, dots }: Section): Quake | null {
 
 /** Example: `69,226 quakes, grouped`. */
 export function describeQuakeCount({ quakes }: Section): string {
-  const { swathCount, unknownDepthCount, outOfRangeCount, hypocenters } = quakes;
+  const { swathCount, unknownDepthCount, outOfRangeCount } = quakes;
   const plottedCount = swathCount - unknownDepthCount - outOfRangeCount;
-  const isGrouped = plottedCount > hypocenters.occupiedCount * MIN_NOTED_QUAKES_PER_DOT;
+  const isGrouped = plottedCount > MAX_UNGROUPED_COUNT;
   return formatCount(swathCount, 'quake') + (isGrouped ? ', grouped' : '');
+}
+
+/** Examples: `0.05`, `1.2`, `35`. */
+function formatExaggeration(ratio: number): string {
+  if (ratio < 0.1) return formatDecimal(ratio, 2);
+  return ratio < 9.95 ? formatDecimal(ratio) : formatInteger(ratio);
 }
 
 /** Returns two lines: what the plot distorts, and what it omits or else how to read its dots. */
 export function describeCaveats({ layout, quakes }: Section): string {
   const { unknownDepthCount, outOfRangeCount } = quakes;
   const exaggeration = layout.verticalDpPerKm / layout.horizontalDpPerKm;
-  const exaggerationText = formatDecimal(exaggeration, exaggeration < 0.1 ? 2 : 1);
   const omissions = [
     unknownDepthCount > 0 && `${formatInteger(unknownDepthCount)} of unknown depth`,
     outOfRangeCount > 0 && `${formatInteger(outOfRangeCount)} out of range`,
   ].filter(Boolean);
   return [
-    `Vertical exaggeration ${exaggerationText}×. Outlines\u00a0approximate.`,
+    `Vertical exaggeration ${formatExaggeration(exaggeration)}×. Outlines\u00a0approximate.`,
     omissions.length > 0
       ? `Not shown: ${omissions.join(', ')}.`
       : 'Larger dots are stronger quakes.',

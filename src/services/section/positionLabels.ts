@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { minIndex } from 'd3-array';
 import type { Point, Size } from '../../types/geometry';
 import type { LabelRequest, SectionLabel } from '../../types/section';
 import { countCoveredQuakes, type HypocenterGrid } from './hypocenterGrid';
@@ -41,8 +41,8 @@ function isInsidePlot({ x, y }: Point, { width, height }: Size, plotSize: Size):
 }
 
 /**
- * Gives each request, in order, the free candidate that covers the fewest quakes. A request with no
- * free candidate is omitted, so labels never overlap.
+ * Gives each request, in order, the free candidate that covers the fewest quakes, weighted toward
+ * its first candidates. A request with no free candidate is omitted, so labels never overlap.
  */
 export function positionLabels(
   requests: LabelRequest[],
@@ -60,8 +60,11 @@ export function positionLabels(
         coveredQuakeCount: countCoveredQuakes(hypocenters, center, size),
       }))
       .filter((candidate) => !labels.some((label) => doLabelsOverlap(candidate, label)));
-    const bestCandidate = least(freeCandidates, (candidate) => candidate.coveredQuakeCount);
-    if (bestCandidate) labels.push(bestCandidate);
+    const bestIndex = minIndex(
+      freeCandidates,
+      (label, rank) => label.coveredQuakeCount * (rank + 1),
+    );
+    if (bestIndex >= 0) labels.push(freeCandidates[bestIndex]);
   }
   return labels;
 }

@@ -6,7 +6,7 @@ import { ISLAND_TERRAIN } from '../geometry/islandTerrain';
 
 export const SWATH_WIDTH_LIMITS_KM = { min: 1, max: 50 };
 export const MAX_DEPTH_LIMITS_KM = { min: 5, max: 80 };
-export const MIN_LINE_LENGTH_KM = 2;
+const MIN_LINE_LENGTH_KM = 2;
 
 /** A line stays where the surface profile is known. */
 export const LINE_BBOX = ISLAND_TERRAIN.bbox;
