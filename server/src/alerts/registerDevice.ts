@@ -6,6 +6,7 @@ import type { ServerContext } from '../createServerContext';
 import {
   deleteDevice,
   findDevice,
+  lockDeviceId,
   removeTokenFromOthers,
   saveDevice,
   type DeviceRow,
@@ -16,6 +17,8 @@ import {
   findMonitorStatus,
   type MonitorStatus,
 } from '../database/monitorRepository';
+import type { Database } from '../database/tables';
+import { findDeletedRevision, saveTombstone } from '../database/tombstoneRepository';
 import { exchangeEvents } from './exchangeEvents';
 import { listProfileTopics } from './topics';
 
@@ -70,7 +73,21 @@ function listMonitoredSources(
   return monitor.currentSources;
 }
 
-/** Stores or deletes the device. Resolves to null, changing nothing, if a later revision is stored. */
+/** True for a delayed request, and for one from a second phone that restored the same backup. */
+async function hasRevisionConflict(
+  transaction: Database,
+  { installationId, revision, token }: DeviceRequest,
+  storedRow: DeviceRow | undefined,
+): Promise<boolean> {
+  if (!storedRow) {
+    const deletedRevision = await findDeletedRevision(transaction, getDeviceId(installationId));
+    return deletedRevision !== undefined && revision < deletedRevision;
+  }
+  if (revision !== storedRow.revision) return revision < storedRow.revision;
+  return storedRow.token !== null && storedRow.token !== token;
+}
+
+/** Stores or deletes the device. Resolves to null, changing nothing, on a revision conflict. */
 export async function registerDevice(
   context: ServerContext,
   request: DeviceRequest,
@@ -84,11 +101,13 @@ export async function registerDevice(
   const response: DeviceResponse | null = await database
     .transaction()
     .execute(async (transaction) => {
+      await lockDeviceId(transaction, deviceId);
       const storedRow = await findDevice(transaction, deviceId);
-      if (storedRow && storedRow.revision > request.revision) return null;
+      if (await hasRevisionConflict(transaction, request, storedRow)) return null;
       if (isDeletion) {
         const events = await exchangeEvents(transaction, deviceId, []);
         await deleteDevice(transaction, deviceId);
+        await saveTombstone(transaction, deviceId, request.revision);
         return { monitoredSources: [], checkedAt, events };
       }
       const row = createDeviceRow(request, storedRow);

@@ -31,6 +31,12 @@ export interface AlertTables {
     needs_evaluation: boolean;
     seen_at: Date;
   };
+  /** Keeps a delayed request from recreating a deleted device. */
+  device_tombstones: {
+    id: string;
+    revision: number;
+    deleted_at: Date;
+  };
   alert_events: {
     device_id: string;
     id: string;

@@ -9,6 +9,11 @@ export type NewDeviceRow = Insertable<AlertTables['devices']>;
 /** Selects the subscribers of any of `topics`, or the devices that need a full evaluation. */
 export type DeviceFilter = { topics: string[] } | 'needsEvaluation';
 
+/** Serializes the requests of one device, even while it has no row to lock. */
+export async function lockDeviceId(transaction: Database, id: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction);
+}
+
 /** Inside a transaction, this also locks the device. */
 export function findDevice(database: Database, id: string): Promise<DeviceRow | undefined> {
   return database
@@ -23,9 +28,7 @@ export async function saveDevice(database: Database, row: NewDeviceRow): Promise
   await database
     .insertInto('devices')
     .values(row)
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(row).where('devices.revision', '<=', row.revision),
-    )
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
 }
 

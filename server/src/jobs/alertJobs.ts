@@ -3,6 +3,7 @@ import { runMonitoringCycle } from '../alerts/runMonitoringCycle';
 import type { ServerContext } from '../createServerContext';
 import { deleteEventsBefore } from '../database/alertEventRepository';
 import { deleteInactiveDevices } from '../database/deviceRepository';
+import { deleteTombstonesBefore } from '../database/tombstoneRepository';
 import { deliverPushes } from '../push/deliverPushes';
 import type { JobDefinition } from './JobDefinition';
 import { fetchNoticesJob, TILT_JOBS } from './observatoryJobs';
@@ -11,10 +12,12 @@ import { fetchNoticesJob, TILT_JOBS } from './observatoryJobs';
 const EVENT_RETENTION_MS = 30 * DAY_MS;
 const DEVICE_RETENTION_MS = 365 * DAY_MS;
 const TOKENLESS_DEVICE_RETENTION_MS = 30 * DAY_MS;
+const TOMBSTONE_RETENTION_MS = DAY_MS;
 
 export async function pruneAlertData({ database }: ServerContext): Promise<void> {
   const now = Date.now();
   await deleteEventsBefore(database, new Date(now - EVENT_RETENTION_MS));
+  await deleteTombstonesBefore(database, new Date(now - TOMBSTONE_RETENTION_MS));
   await deleteInactiveDevices(database, {
     seenBefore: new Date(now - DEVICE_RETENTION_MS),
     seenWithoutTokenBefore: new Date(now - TOKENLESS_DEVICE_RETENTION_MS),

@@ -56,6 +56,10 @@ it('refuses a request that a later revision has overtaken', async () => {
   expect(await readRows('devices')).toHaveLength(1);
 });
 
+it('refuses a copy of the installation that has the same revision and another token', async () => {
+  expect(await postForStatus('/devices', { ...device, token: 'restored' })).toBe(409);
+});
+
 it('claims only the sources of which it has current data', async () => {
   expect((await postDevice(server, device)).monitoredSources).toEqual(['quakes']);
 });
@@ -120,6 +124,42 @@ it('deletes the device and its log with the last rule', async () => {
   await postDevice(server, { ...device, revision: 6, rules: [] });
 
   expect([...(await readRows('devices')), ...(await readRows('alert_events'))]).toEqual([]);
+});
+
+describe('after a deletion', () => {
+  beforeEach(() => postDevice(server, { ...device, revision: 7, rules: [] }));
+
+  it('does not recreate the device from a delayed request', async () => {
+    await postForStatus('/devices', { ...device, revision: 6 });
+
+    expect(await readRows('devices')).toEqual([]);
+  });
+
+  it.each([
+    ['the same deletion again', { revision: 7, rules: [] }],
+    ['a later revision', { revision: 8 }],
+  ])('accepts %s', async (_, overrides) => {
+    expect(await postForStatus('/devices', { ...device, ...overrides })).toBe(200);
+  });
+
+  it('prunes the tombstone after a day', async () => {
+    await setRowAge('device_tombstones', 'deleted_at', DAY_MS + MINUTE_MS);
+
+    await pruneAlertData(server.context);
+
+    expect(await readRows('device_tombstones')).toEqual([]);
+  });
+});
+
+it('keeps no device whose first request is concurrent with its deletion', async () => {
+  const requests = Array.from({ length: 10 }, () => createDeviceRequest()).flatMap((request) => [
+    request,
+    { ...request, revision: 2, rules: [] },
+  ]);
+
+  await Promise.all(requests.map((request) => registerDevice(server.context, request)));
+
+  expect(await readRows('devices')).toMatchObject([{ token: device.token }]);
 });
 
 it('does not store the installation id', async () => {

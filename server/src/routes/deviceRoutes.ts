@@ -33,7 +33,7 @@ export const deviceRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, co
     async ({ body }, reply) => {
       const response = await registerDevice(context, body);
       if (response) return response;
-      const message = `revision ${body.revision} is older than the stored revision`;
+      const message = `revision ${body.revision} conflicts with the stored revision`;
       return reply.code(409).send({ message });
     },
   );
