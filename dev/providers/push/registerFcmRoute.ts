@@ -19,7 +19,7 @@ const requestSchema = z.object({
     android: z.strictObject({
       priority: z.enum(['NORMAL', 'HIGH']),
       ttl: z.string().regex(/^\d+s$/),
-      collapse_key: z.string(),
+      collapse_key: z.string().optional(),
     }),
   }),
 });

@@ -71,7 +71,8 @@ export function createApnsSender(settings: ApnsSettings): PushSender {
       'apns-topic': settings.bundleId,
       'apns-push-type': 'alert',
       'apns-priority': 10,
-      'apns-expiration': Math.floor(expiresAt / SECOND_MS),
+      // APNs stores one notification for an offline device, so a summary would displace an alert.
+      'apns-expiration': notification.isSilent ? 0 : Math.floor(expiresAt / SECOND_MS),
       'apns-collapse-id': notification.collapseId,
     };
     const payload = createPayload(notification);

@@ -18,10 +18,12 @@ const errorSchema = z.object({ error: z.object({ details: z.array(errorDetailSch
 /** A data-only message, in the field names from which expo-notifications builds a notification. */
 function createPayload({ token, notification, expiresAt }: PushMessage): object {
   const ttlSeconds = Math.max(0, Math.ceil((expiresAt - Date.now()) / SECOND_MS));
+  // FCM keeps only four collapse keys for an offline device, so an alert is collapsed by `tag` alone.
+  const collapseKey = notification.isSilent ? notification.collapseId : undefined;
   return {
     message: {
       token,
-      android: { priority: 'HIGH', ttl: `${ttlSeconds}s`, collapse_key: notification.collapseId },
+      android: { priority: 'HIGH', ttl: `${ttlSeconds}s`, collapse_key: collapseKey },
       data: {
         title: notification.title,
         message: notification.body,

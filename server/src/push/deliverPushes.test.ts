@@ -65,6 +65,31 @@ it('sends FCM a high-priority data message that expires in an hour', async () =>
   });
 });
 
+describe('for an offline device', () => {
+  /** Returns the pushes of three notifications and one silent summary. */
+  async function exceedRateLimit(platform) {
+    const device = createDeviceRequest({ platform });
+    await postDevice(server, device);
+    for (let quakeIndex = 0; quakeIndex < 4; quakeIndex++) publishQuake(server);
+    await runAlertJobs(server);
+    return takePushes(device.token);
+  }
+
+  it('does not let APNs store a summary in place of an alert', async () => {
+    const pushes = await exceedRateLimit('ios');
+
+    const unstoredPushes = pushes.filter(({ headers }) => headers['apns-expiration'] === '0');
+    expect(unstoredPushes).toMatchObject([{ notification: { isSilent: true } }]);
+  });
+
+  it('lets FCM collapse only the summary', async () => {
+    const pushes = await exceedRateLimit('android');
+
+    const collapseKeys = pushes.flatMap(({ body }) => body.message.android.collapse_key ?? []);
+    expect(collapseKeys).toEqual(['quake-summary']);
+  });
+});
+
 describe.each([
   { ...createApnsError(429, 'TooManyRequests'), expectedMinutes: 1 },
   { ...createApnsError(503, 'ServiceUnavailable'), expectedMinutes: 15 },
