@@ -23,11 +23,15 @@ afterAll(() => server.destroyServer());
 describe('the server, synchronizing with the app', () => {
   let services;
 
+  async function forwardRequest({ path, init: { method, headers, body } }) {
+    const response = await server.app.inject({ url: path, method, headers, body });
+    return new Response(response.body, { status: response.statusCode });
+  }
+
   function setServerReachable(isReachable) {
-    services.network.addRoute('/devices', async ({ path, init: { method, headers, body } }) => {
+    services.network.addRoute('/devices', async (request) => {
       if (!isReachable) throw new TypeError('Network request failed');
-      const response = await server.app.inject({ url: path, method, headers, body });
-      return new Response(response.body, { status: response.statusCode });
+      return forwardRequest(request);
     });
   }
 
@@ -67,6 +71,25 @@ describe('the server, synchronizing with the app', () => {
     await runAlertJobs(server);
 
     expect(countNotifications()).toEqual({ localCount: 1, pushCount: 0 });
+  });
+
+  it('does not repeat a push after a deletion whose response was lost', async () => {
+    await runAlertJobs(server);
+    await checkAlerts(services);
+    await checkAlerts(services);
+    services.network.addRoute('/devices', async (request) => {
+      await forwardRequest(request);
+      throw new TypeError('Network request failed');
+    });
+    services.pushGateway.isPermissionGranted = false;
+    await checkAlerts(services);
+
+    setServerReachable(true);
+    services.pushGateway.isPermissionGranted = true;
+    await checkAlerts(services);
+    await runAlertJobs(server);
+
+    expect(countNotifications()).toEqual({ localCount: 0, pushCount: 1 });
   });
 
   it('leaves quakes to the app while it has no current feed', async () => {

@@ -43,13 +43,17 @@ function isSilenced({ trigger, firedRules, timeZone, now }: DeliveryInput): bool
   );
 }
 
+export function isRateLimitExempt(mag: number | null): boolean {
+  return isMagnitudeAtLeast(mag, RATE_LIMIT_EXEMPT_MAGNITUDE);
+}
+
 function isRateLimited({ trigger, log, now }: DeliveryInput): boolean {
   if (trigger.kind !== 'quake') return false;
   const { mag } = trigger.quake;
   const notifiedMagnitudes = listRecentMagnitudes(log, 'notified', now);
   if (notifiedMagnitudes.length < MAX_QUAKE_NOTIFICATIONS_PER_HOUR) return false;
   if (mag === null) return true;
-  if (isMagnitudeAtLeast(mag, RATE_LIMIT_EXEMPT_MAGNITUDE)) return false;
+  if (isRateLimitExempt(mag)) return false;
   return notifiedMagnitudes.some((notifiedMag) =>
     isMagnitudeAtLeast(notifiedMag, roundMagnitude(mag)),
   );

@@ -184,6 +184,18 @@ describe('after three quake notifications in an hour', () => {
     ]);
   });
 
+  it.each([
+    [3.9, []],
+    [4.4, ['notified']],
+  ])('gives a summarized quake that is revised to M%d the deliveries %j', (mag, expected) => {
+    const log = evaluateMagnitudes([2, 2.5, 3]).events;
+    log.push(...evaluateQuakes(rules, [createRecentQuake({ id: 'hv1', mag: 3 })], { log }).events);
+
+    const { events } = evaluateQuakes(rules, [createRecentQuake({ id: 'hv1', mag })], { log });
+
+    expect(events.map(({ delivery }) => delivery)).toEqual(expected);
+  });
+
   it('notifies again an hour later', () => {
     const log = evaluateMagnitudes([2, 2.5, 3]).events;
 

@@ -6,7 +6,7 @@ import { encodeMagnitude } from '../../quakes/magnitude';
 import { MAX_SUBJECT_ID_COUNT } from '../log/alertEventSchema';
 import { isQuietOverridden } from '../rules/quietHours';
 import { ALERT_LOOKBACK_MS } from '../triggers/alertSources';
-import { chooseDelivery } from './chooseDelivery';
+import { chooseDelivery, isRateLimitExempt } from './chooseDelivery';
 import { createNotifications } from './createNotifications';
 import { describeTrigger } from './describeTrigger';
 import { findOccurrence, type Occurrence } from './findOccurrence';
@@ -48,14 +48,22 @@ function findMatches(trigger: AlertTrigger, profile: AlertProfile, now: number):
   });
 }
 
+/** Returns whether `event` was silent, but would have notified at the revised magnitude `mag`. */
+function isEscalated(
+  { delivery, quake }: AlertEvent,
+  rule: AlertRule,
+  mag: number | null,
+): boolean {
+  if (delivery === 'summarized') return isRateLimitExempt(mag);
+  if (delivery !== 'quietHours') return false;
+  return isQuietOverridden(rule, mag) && !isQuietOverridden(rule, quake?.mag ?? null);
+}
+
 /** Returns whether `event`, which shares a subject id with `trigger`, already reports `match`. */
 function isReportOf(event: AlertEvent, trigger: AlertTrigger, match: Match): boolean {
   const { rule, armedAt = -Infinity } = match;
   if (event.kind !== trigger.kind || event.delivery === 'failed') return false;
-  // A silenced quake still notifies if a revision raises it to the override magnitude.
-  if (event.delivery === 'quietHours' && isQuietOverridden(rule, getTriggerMagnitude(trigger))) {
-    return event.ruleIds.includes(rule.id) && isQuietOverridden(rule, event.quake?.mag ?? null);
-  }
+  if (isEscalated(event, rule, getTriggerMagnitude(trigger))) return false;
   return event.ruleIds.includes(rule.id) && event.occurredAt >= armedAt;
 }
 

@@ -27,6 +27,16 @@ export function getLoggedEvents(recordStore: RecordStore): AlertEvent[] {
   return recordStore.getRecord(alertLogRecord).map(({ event }) => event);
 }
 
+export function getEventsBySyncState(
+  recordStore: RecordStore,
+  { isSynced }: Pick<AlertLogEntry, 'isSynced'>,
+): AlertEvent[] {
+  return recordStore
+    .getRecord(alertLogRecord)
+    .filter((entry) => entry.isSynced === isSynced)
+    .map(({ event }) => event);
+}
+
 /** Adds the events whose ids are not in the log yet, and prunes it. */
 export async function logEvents(recordStore: RecordStore, events: AlertEvent[]): Promise<void> {
   await recordStore.updateRecord(alertLogRecord, (entries) => {

@@ -61,6 +61,17 @@ describe('with the server unreachable', () => {
     expect(services.pushGateway.notifications).toHaveLength(1);
   });
 
+  it('notifies of a quake without waiting for the tilt request to time out', async () => {
+    await seedAlertRules(services, [rule, createAlertRule({ type: 'tilt', tiltDeltaMicrorad: 2 })]);
+    services.network.addRoute('/tilt', () => new Promise(() => undefined));
+    const display = new Promise((resolve) => services.pushGateway.onDisplayChange(resolve));
+
+    void checkAlerts(services);
+    await display;
+
+    expect(services.pushGateway.notifications).toHaveLength(1);
+  });
+
   it('does not fire a rule that is deleted during the check', async () => {
     services.network.addRoute('/devices', async () => {
       await seedAlertRules(services, []);
@@ -156,6 +167,17 @@ it('deletes a registration whose response was lost, then stops sending', async (
   await checkAlerts(services);
 
   expect(requests).toMatchObject([{ rules: [] }]);
+});
+
+it('sends no log entry with a deletion', async () => {
+  injectQuake();
+  await checkAlerts(services);
+  const requests = serveDevices(services);
+  await seedAlertRules(services, []);
+
+  await checkAlerts(services);
+
+  expect(requests).toMatchObject([{ events: [] }]);
 });
 
 it('takes a new installation id after a revision conflict', async () => {

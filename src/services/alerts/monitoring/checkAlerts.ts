@@ -1,5 +1,5 @@
 import { max } from 'd3-array';
-import type { AlertEvent, AlertTrigger } from '../../../types/alertEvent';
+import type { AlertEvent, AlertSource, AlertTrigger } from '../../../types/alertEvent';
 import type { AlertProfile } from '../../../types/alertRule';
 import type { FeedStore } from '../../../types/feed';
 import type { PushRegistration } from '../../../types/push';
@@ -9,7 +9,7 @@ import { EMPTY_FEED_STORE } from '../../quakes/mergeQuakes';
 import type { DeviceResponse } from '../deviceApi';
 import { evaluateAlertRules } from '../evaluation/evaluateAlertRules';
 import { getLoggedEvents, logEvents, updateLogEntries } from '../log/alertLogRecord';
-import { listRuleSources } from '../triggers/alertSources';
+import { listRuleSources, type SourceReading } from '../triggers/alertSources';
 import { getAlertProfile } from './getAlertProfile';
 import { lastCheckRecord, registrationRecord } from './monitoringRecords';
 import { readLocalSource } from './readLocalSource';
@@ -72,6 +72,16 @@ async function notifyLocally(
   return events;
 }
 
+/** Notifies as soon as `source` is read, so that another source's timeout delays no alert. */
+async function checkSource(
+  services: AppServices,
+  source: AlertSource,
+  feedStore: FeedStore,
+): Promise<SourceReading & { events: AlertEvent[] }> {
+  const reading = await readLocalSource(services, source, feedStore);
+  return { ...reading, events: await notifyLocally(services, reading.triggers) };
+}
+
 async function runCheck(services: AppServices, feedStore: FeedStore): Promise<void> {
   const { recordStore, pushGateway } = services;
   await recordStore.loadRecords();
@@ -86,11 +96,7 @@ async function runCheck(services: AppServices, feedStore: FeedStore): Promise<vo
   const sources = listRuleSources(profile.rules);
   const appSources = sources.filter((source) => !server?.monitoredSources.includes(source));
   const readings = await Promise.all(
-    appSources.map((source) => readLocalSource(services, source, feedStore)),
-  );
-  const events = await notifyLocally(
-    services,
-    readings.flatMap(({ triggers }) => triggers),
+    appSources.map((source) => checkSource(services, source, feedStore)),
   );
 
   const staleSources = appSources.filter((_, index) => readings[index].isStale);
@@ -105,7 +111,9 @@ async function runCheck(services: AppServices, feedStore: FeedStore): Promise<vo
     staleSources,
   }));
   // Reports the new events at once, so that a recovering server does not repeat them.
-  if (events.length > 0) await syncWithServer(services, getAlertProfile(services), push);
+  if (readings.some(({ events }) => events.length > 0)) {
+    await syncWithServer(services, getAlertProfile(services), push);
+  }
 }
 
 const lastCheckByStore = new WeakMap<RecordStore, Promise<void>>();

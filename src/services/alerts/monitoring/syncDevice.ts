@@ -10,12 +10,7 @@ import {
   type DeviceRequest,
   type DeviceResponse,
 } from '../deviceApi';
-import {
-  alertLogRecord,
-  getLoggedEvents,
-  logEvents,
-  updateLogEntries,
-} from '../log/alertLogRecord';
+import { getEventsBySyncState, logEvents, updateLogEntries } from '../log/alertLogRecord';
 import { registrationRecord, swarmTrackingRecord, type Registration } from './monitoringRecords';
 
 /** Leaves a background task, which iOS limits to about 30 s, time to evaluate locally. */
@@ -64,19 +59,19 @@ export async function syncDevice(
   pushToken: PushToken,
 ): Promise<DeviceResponse> {
   const { recordStore } = services;
-  if (recordStore.getRecord(registrationRecord) === null) {
-    // A new installation id starts with an empty log on the server.
-    await updateLogEntries(recordStore, getLoggedEvents(recordStore), { isSynced: false });
+  const isDeletion = profile.rules.length === 0;
+  if (isDeletion || recordStore.getRecord(registrationRecord) === null) {
+    // The server's log is empty for a new installation id, and after an unconfirmed deletion too.
+    const syncedEvents = getEventsBySyncState(recordStore, { isSynced: true });
+    await updateLogEntries(recordStore, syncedEvents, { isSynced: false });
   }
   const registration = createRegistration(services, profile, pushToken);
   // Stored before the request, because the server can accept one whose response is lost.
   await saveRegistration(services, registration);
 
   const { installationId, revision, platform, token } = registration;
-  const events = recordStore
-    .getRecord(alertLogRecord)
-    .flatMap(({ event, isSynced }) => (isSynced ? [] : event))
-    .slice(0, MAX_SYNC_EVENT_COUNT);
+  const unsyncedEvents = getEventsBySyncState(recordStore, { isSynced: false });
+  const events = isDeletion ? [] : unsyncedEvents.slice(0, MAX_SYNC_EVENT_COUNT);
   const request = { installationId, revision, platform, token, ...profile, events };
   const response = await postDevice(services, request);
 
@@ -84,7 +79,7 @@ export async function syncDevice(
   await logEvents(recordStore, response.events);
   const { swarmTracking } = response;
   if (swarmTracking) await recordStore.updateRecord(swarmTrackingRecord, () => swarmTracking);
-  if (profile.rules.length === 0) await saveRegistration(services, null);
+  if (isDeletion) await saveRegistration(services, null);
   else if (!registration.isConfirmed) {
     await saveRegistration(services, { ...registration, isConfirmed: true });
   }
