@@ -32,8 +32,9 @@ export interface OwnedPurchase extends Receipt, PlanTerm {
   purchasedAt: number;
   /** When the store last listed the purchase as owned. */
   checkedAt: number;
-  /** Absent until the server has answered. */
+  /** Both are absent until the server has answered. */
   validation?: Validation;
+  validatedAt?: number;
 }
 
 /** What the store account owns. `selectActivePlan` derives access from it. */

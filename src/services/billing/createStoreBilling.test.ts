@@ -71,6 +71,21 @@ describe('purchase', () => {
     expect((await billing.purchase('lifetime')).status).toBe('purchased');
   });
 
+  it('grants a purchase that the store lists after reporting an error', async () => {
+    const { client, billing } = setUpBilling(createStorePurchase('lifetime'));
+    client.listOwnedPurchases.mockResolvedValueOnce([]);
+    client.purchaseProduct.mockRejectedValue(new Error('ITEM_ALREADY_OWNED'));
+
+    expect((await billing.purchase('lifetime')).status).toBe('purchased');
+  });
+
+  it('rejects after an error if the store lists only an expired day pass', async () => {
+    const { client, billing } = setUpBilling(createStorePurchase('daily', { purchasedAt: 0 }));
+    client.purchaseProduct.mockRejectedValue(new Error('NETWORK_ERROR'));
+
+    await expect(billing.purchase('daily')).rejects.toThrow('NETWORK_ERROR');
+  });
+
   it('consumes an expired day pass before purchasing the next', async () => {
     const purchasedAt = Date.now() - 24 * HOUR_MS;
     const { client, billing } = setUpBilling(createStorePurchase('daily', { purchasedAt }));

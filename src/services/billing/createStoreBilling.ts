@@ -1,5 +1,10 @@
 import type { Billing, Entitlement, OwnedPurchase, PlanId, StoreId } from '../../types/billing';
-import type { ProductType, StoreClient, StorePurchase } from '../../types/storeClient';
+import type {
+  ProductType,
+  StoreClient,
+  StorePurchase,
+  StorePurchaseResult,
+} from '../../types/storeClient';
 import { DAY_PASS_DURATION_MS, findPlanId, PLAN_IDS, PRODUCT_IDS } from './plans';
 
 const PRODUCT_TYPES: Record<PlanId, ProductType> = {
@@ -52,6 +57,22 @@ export function createStoreBilling(storeId: StoreId, storeClient: StoreClient | 
     return { purchases };
   }
 
+  async function findOwnedPurchase(planId: PlanId): Promise<StorePurchase | undefined> {
+    const storePurchases = await getClient().listOwnedPurchases(false);
+    return storePurchases.find(({ productId }) => productId === PRODUCT_IDS[planId]);
+  }
+
+  /** A store can report an error for a paid product: ITEM_ALREADY_OWNED, or a lost connection. */
+  async function requestPurchase(planId: PlanId): Promise<StorePurchaseResult> {
+    try {
+      return await getClient().purchaseProduct(PRODUCT_IDS[planId], PRODUCT_TYPES[planId]);
+    } catch (error) {
+      const purchase = await findOwnedPurchase(planId);
+      if (!purchase || isExpiredDayPass(purchase)) throw error;
+      return { status: 'purchased', purchase };
+    }
+  }
+
   return {
     async getPlans() {
       const productLists = await Promise.all([
@@ -65,19 +86,15 @@ export function createStoreBilling(storeId: StoreId, storeClient: StoreClient | 
     },
 
     async purchase(planId) {
-      const client = getClient();
-      const productId = PRODUCT_IDS[planId];
-      const storePurchases = await client.listOwnedPurchases(false);
-      const previousPurchase = storePurchases.find((purchase) => purchase.productId === productId);
-
+      const previousPurchase = await findOwnedPurchase(planId);
       if (previousPurchase?.isPending) return { status: 'pending' };
       if (previousPurchase && !isExpiredDayPass(previousPurchase)) {
         return { status: 'purchased', purchase: acceptPurchase(planId, previousPurchase) };
       }
       // Google Play sells a product again only after its last purchase is consumed.
-      if (previousPurchase) await client.finishPurchase(previousPurchase.token, true);
+      if (previousPurchase) await getClient().finishPurchase(previousPurchase.token, true);
 
-      const result = await client.purchaseProduct(productId, PRODUCT_TYPES[planId]);
+      const result = await requestPurchase(planId);
       if (result.status !== 'purchased') return { status: result.status };
       if (result.purchase.isPending) return { status: 'pending' };
       return { status: 'purchased', purchase: acceptPurchase(planId, result.purchase) };

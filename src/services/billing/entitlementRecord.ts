@@ -9,6 +9,7 @@ const ownedPurchaseSchema = z.object({
   purchasedAt: z.number(),
   checkedAt: z.number(),
   validation: validationSchema.optional(),
+  validatedAt: z.number().optional(),
 });
 
 export const entitlementRecord: RecordDefinition<Entitlement> = {

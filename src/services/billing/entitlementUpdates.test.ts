@@ -1,5 +1,5 @@
 import { createOwnedPurchase } from '../../../dev/factories/createOwnedPurchase';
-import { DAY_MS } from '../time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { addPurchase, applyValidation, mergeStoreEntitlement } from './entitlementUpdates';
 
 const lifetimePurchase = createOwnedPurchase('lifetime');
@@ -21,6 +21,46 @@ it('removes a purchase that the store no longer lists', () => {
   expect(entitlement.purchases).toEqual([]);
 });
 
+it.each([
+  ['keeps', 1, 1],
+  ['removes', 10, 0],
+])('%s an unlisted App Store purchase of age %d min', (_, ageMinutes, expectedCount) => {
+  const purchasedAt = Date.now() - ageMinutes * MINUTE_MS;
+  const purchases = [createOwnedPurchase('lifetime', { storeId: 'appStore', purchasedAt })];
+
+  const entitlement = mergeStoreEntitlement({ purchases }, { purchases: [] });
+
+  expect(entitlement.purchases).toHaveLength(expectedCount);
+});
+
+it.each([
+  ['keeps', 1, { status: 'expired' }],
+  ['discards', 3, undefined],
+])('%s the rejection of a subscription that is listed %d h later', (_, ageHours, expected) => {
+  const rejectedEntitlement = applyValidation(
+    { purchases: [monthlyPurchase] },
+    monthlyPurchase.token,
+    { status: 'expired' },
+  );
+  const listedPurchase = { ...monthlyPurchase, checkedAt: Date.now() + ageHours * HOUR_MS };
+
+  const { purchases } = mergeStoreEntitlement(rejectedEntitlement, { purchases: [listedPurchase] });
+
+  expect(purchases[0].validation).toEqual(expected);
+});
+
+it('keeps a new day pass while the App Store still lists the previous one', () => {
+  const newPass = createOwnedPurchase('daily', { storeId: 'appStore' });
+  const previousPass = createOwnedPurchase('daily', { storeId: 'appStore', purchasedAt: 0 });
+
+  const entitlement = mergeStoreEntitlement(
+    { purchases: [newPass] },
+    { purchases: [previousPass] },
+  );
+
+  expect(entitlement.purchases).toContainEqual(newPass);
+});
+
 it('adds a purchase only once', () => {
   const purchases = [monthlyPurchase, lifetimePurchase];
 
@@ -34,7 +74,10 @@ it('applies a validation only to the purchase with its token', () => {
     { status: 'revoked' },
   );
 
-  expect(entitlement.purchases).toEqual([monthlyPurchase, revokedPurchase]);
+  expect(entitlement.purchases).toEqual([
+    monthlyPurchase,
+    { ...revokedPurchase, validatedAt: expect.any(Number) },
+  ]);
 });
 
 describe('an App Store subscription that the store omits', () => {
