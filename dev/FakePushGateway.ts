@@ -21,6 +21,7 @@ function createPushToken(): PushToken {
 /** A notification center in memory. */
 export class FakePushGateway implements PushGateway {
   isPermissionGranted = true;
+  deviceId: string | null = 'fake-device';
   pushToken = createPushToken();
   readonly registerCalls: { shouldPrompt: boolean }[] = [];
   /** Every local or pushed notification that was displayed, oldest first. */
@@ -44,6 +45,10 @@ export class FakePushGateway implements PushGateway {
     this.registerCalls.push(options);
     if (!this.isPermissionGranted) return { status: 'denied' };
     return { status: 'granted', pushToken: this.pushToken };
+  }
+
+  async getDeviceId(): Promise<string | null> {
+    return this.deviceId;
   }
 
   async schedule(notification: AlertNotification): Promise<void> {

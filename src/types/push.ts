@@ -30,6 +30,8 @@ export interface EventNotification extends AlertNotification {
 export interface PushGateway {
   /** Asks for permission unless `shouldPrompt` is false, and gets the push token. */
   register(options?: { shouldPrompt: boolean }): Promise<PushRegistration>;
+  /** Returns an id that no backup copies to another phone, or null if unavailable. It is never sent. */
+  getDeviceId(): Promise<string | null>;
   /** Displays a local notification now. */
   schedule(notification: AlertNotification): Promise<void>;
   /** Returns the events of the notifications that are in the notification center. */

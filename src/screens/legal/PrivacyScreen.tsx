@@ -16,6 +16,7 @@ const SECTIONS: LegalSection[] = [
       'While you have an alert on and allow notifications, our server keeps what it needs to send them: a random identifier for this installation, its notification token, whether it is iOS or Android, your active alerts, units and time zone, when the app last connected and whether its last notification failed. It keeps each entry of your alert log for 30 days, so that you aren’t notified twice.',
       'Your home point is sent only while a proximity alert is on, rounded to about 100 meters.',
       'Notifications are delivered through Apple or Google.',
+      'To recognize a backup restored on another phone, the app saves a device identifier on your device. It is never sent.',
       'Turn off all your alerts or notifications, and all of this is deleted the next time the app connects, apart from the random identifier, which follows within two days. Everything is also deleted after a year without contact.',
     ],
   },

@@ -3,6 +3,10 @@ import { Platform } from 'react-native';
 import { createAlertEvent } from '../../../dev/factories/createAlertRule';
 import { createDevicePushGateway } from './createDevicePushGateway';
 
+jest.mock('expo-application', () => ({
+  getAndroidId: () => 'android-id',
+  getIosIdForVendorAsync: async () => 'ios-id',
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: jest.requireActual('expo-notifications/build/NotificationChannelManager.types')
     .AndroidImportance,
@@ -116,4 +120,8 @@ it('lists only the displayed notifications that hold a valid event', async () =>
   Notifications.getPresentedNotificationsAsync.mockResolvedValue(pushes);
 
   expect(await createDevicePushGateway().listDisplayedEvents()).toEqual([event]);
+});
+
+it('reads the device id of its platform', async () => {
+  expect(await createDevicePushGateway().getDeviceId()).toBe(`${Platform.OS}-id`);
 });

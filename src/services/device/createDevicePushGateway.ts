@@ -1,3 +1,4 @@
+import { getAndroidId, getIosIdForVendorAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { AlertEvent } from '../../types/alertEvent';
@@ -109,6 +110,7 @@ export function createDevicePushGateway(): PushGateway {
       token ??= await requestToken();
       return { status: 'granted', pushToken: token === null ? null : { platform, token } };
     },
+    getDeviceId: async () => (platform === 'ios' ? getIosIdForVendorAsync() : getAndroidId()),
     schedule: scheduleNotification,
     async listDisplayedEvents() {
       const notifications = await Notifications.getPresentedNotificationsAsync();

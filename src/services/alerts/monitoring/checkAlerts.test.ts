@@ -192,6 +192,41 @@ it('takes a new installation id after a revision conflict', async () => {
   expect(laterRequests[0].installationId).not.toBe(firstRequests[0].installationId);
 });
 
+describe('on a phone that restored the backup of another', () => {
+  let requests;
+
+  beforeEach(async () => {
+    requests = serveDevices(services);
+    await checkAlerts(services);
+    services.pushGateway.deviceId = 'second-device';
+    services.pushGateway.rotateToken();
+  });
+
+  it('registers under a new installation id', async () => {
+    await checkAlerts(services);
+
+    expect(requests[1].installationId).not.toBe(requests[0].installationId);
+  });
+
+  it('does not delete the other registration while notifications are denied', async () => {
+    services.pushGateway.isPermissionGranted = false;
+
+    await checkAlerts(services);
+
+    expect(requests).toHaveLength(1);
+  });
+});
+
+it('keeps the installation id while the device id is unavailable', async () => {
+  const requests = serveDevices(services);
+  await checkAlerts(services);
+  services.pushGateway.deviceId = null;
+
+  await checkAlerts(services);
+
+  expect(requests[1].installationId).toBe(requests[0].installationId);
+});
+
 it('still logs a quake while notifications are denied', async () => {
   services.pushGateway.isPermissionGranted = false;
   injectQuake();

@@ -13,7 +13,7 @@ import { listRuleSources, type SourceReading } from '../triggers/alertSources';
 import { getAlertProfile } from './getAlertProfile';
 import { lastCheckRecord, registrationRecord } from './monitoringRecords';
 import { readLocalSource } from './readLocalSource';
-import { syncDevice } from './syncDevice';
+import { discardCopiedRegistration, syncDevice } from './syncDevice';
 
 interface CheckOptions {
   /** The live `all` feed, if the caller has it. It is fetched again unless it is current. */
@@ -85,6 +85,7 @@ async function checkSource(
 async function runCheck(services: AppServices, feedStore: FeedStore): Promise<void> {
   const { recordStore, pushGateway } = services;
   await recordStore.loadRecords();
+  await discardCopiedRegistration(services);
   const profile = getAlertProfile(services);
   if (profile.rules.length === 0) return stopMonitoring(services, profile);
 

@@ -8,7 +8,7 @@ import { EMPTY_SWARM_TRACKING } from '../triggers/trackSwarms';
 
 const registrationSchema = deviceRequestSchema
   .pick({ installationId: true, revision: true, platform: true, token: true })
-  .extend({ profileJson: z.string(), isConfirmed: z.boolean() });
+  .extend({ deviceId: z.string().nullish(), profileJson: z.string(), isConfirmed: z.boolean() });
 
 export type Registration = z.infer<typeof registrationSchema>;
 

@@ -16,17 +16,18 @@ import { registrationRecord, swarmTrackingRecord, type Registration } from './mo
 /** Leaves a background task, which iOS limits to about 30 s, time to evaluate locally. */
 const SYNC_TIMEOUT_MS = 8000;
 
-function createRegistration(
-  { recordStore, createUuid }: AppServices,
+async function createRegistration(
+  { recordStore, pushGateway, createUuid }: AppServices,
   profile: AlertProfile,
   { platform, token }: PushToken,
-): Registration {
+): Promise<Registration> {
   const previous = recordStore.getRecord(registrationRecord);
   const profileJson = JSON.stringify(profile);
   if (previous?.token === token && previous.profileJson === profileJson) return previous;
   const installationId = previous?.installationId ?? createUuid();
   const revision = (previous?.revision ?? 0) + 1;
-  return { installationId, revision, platform, token, profileJson, isConfirmed: false };
+  const deviceId = previous?.deviceId ?? (await pushGateway.getDeviceId());
+  return { installationId, revision, platform, token, deviceId, profileJson, isConfirmed: false };
 }
 
 async function postDevice(services: AppServices, request: DeviceRequest): Promise<DeviceResponse> {
@@ -49,6 +50,14 @@ async function saveRegistration(
   await recordStore.updateRecord(registrationRecord, () => registration);
 }
 
+/** Discards a registration that a backup copied from another phone, which may still be using it. */
+export async function discardCopiedRegistration(services: AppServices): Promise<void> {
+  const registeredDeviceId = services.recordStore.getRecord(registrationRecord)?.deviceId;
+  if (!registeredDeviceId) return;
+  const deviceId = await services.pushGateway.getDeviceId();
+  if (deviceId !== null && deviceId !== registeredDeviceId) await saveRegistration(services, null);
+}
+
 /**
  * Sends `profile` and exchanges alert logs with the server. A profile without rules deletes the
  * device there. Rejects unless the server confirms.
@@ -65,7 +74,7 @@ export async function syncDevice(
     const syncedEvents = getEventsBySyncState(recordStore, { isSynced: true });
     await updateLogEntries(recordStore, syncedEvents, { isSynced: false });
   }
-  const registration = createRegistration(services, profile, pushToken);
+  const registration = await createRegistration(services, profile, pushToken);
   // Stored before the request, because the server can accept one whose response is lost.
   await saveRegistration(services, registration);
 
