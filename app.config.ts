@@ -11,14 +11,15 @@ function assertProductionSettings(environment: NodeJS.ProcessEnv): void {
       : PRODUCTION_SETTINGS;
   const missingNames = requiredNames.filter((name) => !environment[name]);
   if (missingNames.length > 0) {
-    throw new Error(`A production build requires ${missingNames.join(', ')}`);
+    throw new Error(`A ${environment.EAS_BUILD_PROFILE} build requires ${missingNames.join(', ')}`);
   }
   if (!environment.OLAI_SERVER_URL?.startsWith('https://')) {
     throw new Error(`OLAI_SERVER_URL must use https; received ${environment.OLAI_SERVER_URL}`);
   }
 }
 
-if (process.env.EAS_BUILD_PROFILE === 'production') assertProductionSettings(process.env);
+if (['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? ''))
+  assertProductionSettings(process.env);
 
 const config: ExpoConfig = {
   name: 'Ōlaʻi',

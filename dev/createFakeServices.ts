@@ -45,6 +45,7 @@ export function createFakeServices(
     openSubscriptionSettings: async () => undefined,
     shareText: async () => undefined,
     playSelectionHaptic: () => undefined,
+    applyNativeTheme: () => undefined,
     hideSplashScreen: () => undefined,
   };
 }

@@ -54,7 +54,7 @@ test('reopening in airplane mode shows cached data with the offline bar', async 
   await page.goto('/');
   await page.getByLabel('Earthquakes: 7').waitFor();
   await expect
-    .poll(() => page.evaluate(() => olaiServices.fileStore.readText('feed-all.json')))
+    .poll(() => page.evaluate(() => olaiServices.fileStore.readText('feed-all_day.json')))
     .not.toBeNull();
 
   await setAirplaneMode(page, true);

@@ -7,7 +7,7 @@ import { REGIONS } from '../services/geometry/regions';
 import { suggestWiderFilter } from '../services/quakes/suggestWiderFilter';
 import { isOnlineAtom } from './atoms/deviceAtoms';
 import { filterAtom, sourceAtom } from './atoms/sourceAtoms';
-import { useRefreshFeeds } from './queries/useFeedPolling';
+import { useFeedRetryAction } from './queries/useFeedRetryAction';
 import { useAppNavigation } from './useAppNavigation';
 import { useQuakeSelection } from './useQuakeSelection';
 import { useVisibleAtomValue } from './useVisibleAtomValue';
@@ -27,7 +27,7 @@ export function useSelectionMessage(): SelectionMessage | null {
   const filter = useVisibleAtomValue(filterAtom);
   const isOnline = useVisibleAtomValue(isOnlineAtom);
   const changeFilter = useSetAtom(filterAtom);
-  const refreshFeeds = useRefreshFeeds();
+  const retryAction = useFeedRetryAction();
 
   if (state === 'error') {
     const cause = isOnline ? 'USGS can’t be reached' : 'You’re offline';
@@ -35,7 +35,7 @@ export function useSelectionMessage(): SelectionMessage | null {
       icon: CloudOff,
       title: 'Couldn’t load earthquakes',
       message: `${cause}, and no earlier data is saved on this device.`,
-      action: { label: 'Try again', onPress: () => void refreshFeeds() },
+      action: retryAction,
     };
   }
   if (state !== 'empty') return null;

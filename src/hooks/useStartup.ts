@@ -1,20 +1,32 @@
 import { useFonts } from 'expo-font';
 import { atom, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
-import { readCachedFeeds } from '../services/quakes/feedCache';
+import { listAllFeeds } from '../services/quakes/pollingPlan';
 import { liveViewRecord } from '../services/storage/liveViewRecord';
 import { FONT_ASSETS } from '../styles/fontAssets';
-import { feedStoresAtom } from './atoms/feedAtoms';
+import type { FeedId } from '../types/feed';
+import { restoreFeedsAtom } from './atoms/feedAtoms';
 import { restoreHistoricViewAtom } from './atoms/historicAtoms';
 import { servicesAtom } from './atoms/servicesAtom';
 import { liveViewAtom } from './atoms/sourceAtoms';
 
+/** How long after launch the cached feeds that the first screen does not need are read. */
+const DEFERRED_RESTORE_DELAY_MS = 1500;
+
 const restoreStateAtom = atom(null, async (get, set) => {
-  const { recordStore, fileStore } = get(servicesAtom);
-  const [cachedFeeds] = await Promise.all([readCachedFeeds(fileStore), recordStore.loadRecords()]);
-  set(feedStoresAtom, cachedFeeds);
-  set(liveViewAtom, { ...recordStore.getRecord(liveViewRecord), query: '' });
+  const { recordStore } = get(servicesAtom);
+  await recordStore.loadRecords();
+  const liveView = recordStore.getRecord(liveViewRecord);
+  set(liveViewAtom, { ...liveView, query: '' });
+
+  const isDeferred = ({ period }: FeedId): boolean => liveView.range === 'h24' && period !== 'day';
+  const feeds = listAllFeeds();
+  await set(
+    restoreFeedsAtom,
+    feeds.filter((feedId) => !isDeferred(feedId)),
+  );
   await set(restoreHistoricViewAtom);
+  setTimeout(() => set(restoreFeedsAtom, feeds.filter(isDeferred)), DEFERRED_RESTORE_DELAY_MS);
 });
 
 /** Loads the fonts and the stored state. Returns whether the first screen can render. */

@@ -1,6 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { THEMES, type Theme } from '../styles/themes';
+import { useServices } from './DependencyContext';
 import { useSettings } from './useSettings';
 
 /** A subtree that is dark in both themes provides `THEMES.dark`. */
@@ -10,10 +11,15 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Returns the theme that Settings selects, or the system's. */
+/** Returns the theme that Settings selects, or the system's, and applies it to native views. */
 export function usePreferredTheme(): Theme {
-  const systemScheme = useColorScheme();
-  const { theme } = useSettings();
-  if (theme !== 'system') return THEMES[theme];
-  return systemScheme === 'dark' ? THEMES.dark : THEMES.light;
+  const { applyNativeTheme } = useServices();
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { theme: preference } = useSettings();
+  const theme = THEMES[preference === 'system' ? systemThemeName : preference];
+  useEffect(
+    () => applyNativeTheme(preference, theme.colors.background),
+    [applyNativeTheme, preference, theme],
+  );
+  return theme;
 }

@@ -7,12 +7,15 @@ import { FEED_PERIODS_MS } from '../services/quakes/feedWindows';
 import { getDataStatus, type DataStatus } from '../services/quakes/getDataStatus';
 import { LIVE_SOURCE_ID } from '../services/quakes/parseFeed';
 import type { QuakeSelection } from '../types/catalog';
+import type { FeedId } from '../types/feed';
 import type { VolcanoId } from '../types/volcano';
 import { isOnlineAtom } from './atoms/deviceAtoms';
-import { feedStoresAtom } from './atoms/feedAtoms';
+import { failedFeedsAtom, feedStoresAtom } from './atoms/feedAtoms';
 import { useFeedQuery } from './queries/useFeedPolling';
 import { useNow } from './useNow';
 import { useVisibleAtomValue } from './useVisibleAtomValue';
+
+const WEEK_FEED: FeedId = { family: 'all', period: 'week' };
 
 export interface VolcanoQuakes {
   state: DataStatus['state'];
@@ -22,7 +25,7 @@ export interface VolcanoQuakes {
 }
 
 function describePeriod(status: DataStatus, now: number): string {
-  if (status.state !== 'ready' || !status.isStale) return 'in 7 days';
+  if (status.state !== 'ready' || status.freshness === 'current') return 'in 7 days';
   const endText = formatRecentTime(status.generated, now);
   if (status.partialStart === null) return `in 7 days to ${endText}`;
   return `from ${formatRecentTime(status.partialStart, now)} to ${endText}`;
@@ -30,11 +33,19 @@ function describePeriod(status: DataStatus, now: number): string {
 
 /** Returns the volcano's live quakes of the past week, whatever source and filter are selected. */
 export function useVolcanoQuakes(volcanoId: VolcanoId): VolcanoQuakes {
-  const { isError } = useFeedQuery({ family: 'all', period: 'week' });
+  const { hasFailed } = useFeedQuery(WEEK_FEED);
+  const failedFeeds = useVisibleAtomValue(failedFeedsAtom).concat(hasFailed ? WEEK_FEED : []);
   const stores = useVisibleAtomValue(feedStoresAtom);
-  const isUnreachable = !useVisibleAtomValue(isOnlineAtom) || isError;
+  const isOnline = useVisibleAtomValue(isOnlineAtom);
   const now = useNow();
-  const status = getDataStatus({ stores, sourceId: 'all', range: 'd7', isUnreachable, now });
+  const status = getDataStatus({
+    stores,
+    sourceId: 'all',
+    range: 'd7',
+    failedFeeds,
+    isOnline,
+    now,
+  });
   const periodText = describePeriod(status, now);
   const startTime =
     status.state === 'ready'

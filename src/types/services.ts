@@ -4,6 +4,7 @@ import type { FileExchange } from './fileExchange';
 import type { Coordinates } from './geometry';
 import type { PushGateway } from './push';
 import type { WorkletRunner } from './scene';
+import type { ThemePreference } from './settings';
 import type { FileStore, KeyValueStore, RecordStore } from './storage';
 
 export type Fetch = (url: string, init?: RequestInit) => Promise<Response>;
@@ -51,4 +52,6 @@ export interface AppServices {
   shareText(text: string): Promise<void>;
   playSelectionHaptic(): void;
   hideSplashScreen(): void;
+  /** Applies the theme to system dialogs, the keyboard and the window behind the app. */
+  applyNativeTheme(preference: ThemePreference, backgroundColor: string): void;
 }

@@ -1,11 +1,12 @@
-import MapView, { Marker, Polygon } from 'react-native-maps';
+import { Marker, Polygon } from 'react-native-maps';
 import type { DeviceComponents } from '../../hooks/DependencyContext';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { DeviceMapView } from './DeviceMapView';
 import { LazySceneCanvas } from './LazySceneCanvas';
 
 export const deviceComponents: DeviceComponents = {
   DateTimePicker: DeviceDateTimePicker,
-  MapView,
+  MapView: DeviceMapView,
   Marker,
   Polygon,
   SceneCanvas: LazySceneCanvas,

@@ -77,9 +77,7 @@ export function QuakeMap({
 
   return (
     <TileMap {...mapProps}>
-      {selectedQuake?.sourceId === selection.catalog.sourceId && (
-        <SelectionMarker coordinates={selectedQuake} />
-      )}
+      {selectedQuake && <SelectionMarker coordinates={selectedQuake} />}
       {markers.map(({ markerId, lat, lon, mag }) => (
         <QuakeMarker
           key={markerId}

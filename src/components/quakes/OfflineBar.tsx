@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveDataStatusAtom } from '../../hooks/atoms/dataStatusAtoms';
 import { isOnlineAtom } from '../../hooks/atoms/deviceAtoms';
-import { hasFeedFailedAtom } from '../../hooks/atoms/feedAtoms';
 import { sourceAtom } from '../../hooks/atoms/sourceAtoms';
 import { useNow } from '../../hooks/useNow';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
@@ -10,22 +9,34 @@ import { formatRecentTime } from '../../services/formatting/formatTime';
 import { SPACING } from '../../styles/tokens';
 import { StaleDataBar } from '../ui/StaleDataBar';
 
-/** Appears while the displayed live quakes come from the cache. */
+/** An update usually arrives sooner, and then the layout never moves. */
+const UPDATING_BAR_DELAY_MS = 2000;
+
+function DelayedContent({ children }: { children: ReactElement }): ReactElement | null {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), UPDATING_BAR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasDelayElapsed ? children : null;
+}
+
+/** Appears while the displayed live quakes are not current. */
 export function OfflineBar(): ReactElement | null {
   const now = useNow();
   const source = useVisibleAtomValue(sourceAtom);
   const status = useVisibleAtomValue(liveDataStatusAtom);
   const isOnline = useVisibleAtomValue(isOnlineAtom);
-  const hasFeedFailed = useVisibleAtomValue(hasFeedFailedAtom);
-  if (source.kind !== 'live' || status.state !== 'ready' || !status.isStale) return null;
+  if (source.kind !== 'live' || status.state !== 'ready' || status.freshness === 'current')
+    return null;
 
   const formatClockTime = (time: number): string => formatRecentTime(time, now, 'HH:mm');
-  const cause = isOnline && !hasFeedFailed ? 'Updating' : 'Offline';
-  const failureDetail = isOnline && hasFeedFailed ? 'USGS can’t be reached right now.' : undefined;
-  return (
+  const isUpdating = status.freshness === 'updating';
+  const failureDetail = isOnline && !isUpdating ? 'USGS can’t be reached right now.' : undefined;
+  const bar = (
     <View style={styles.margin}>
       <StaleDataBar
-        title={`${cause} — data from ${formatClockTime(status.generated)}`}
+        title={`${isUpdating ? 'Updating' : 'Offline'} — data from ${formatClockTime(status.generated)}`}
         detail={
           status.partialStart === null
             ? failureDetail
@@ -34,6 +45,7 @@ export function OfflineBar(): ReactElement | null {
       />
     </View>
   );
+  return isUpdating ? <DelayedContent>{bar}</DelayedContent> : bar;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ interface NoticeProps {
 
 /** An inline status message, which screen readers announce when it appears. */
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
+  useAnnouncement(title ?? message);
   return (
     <TintedCard tone={tone} style={[styles.notice, action && styles.noticeWithAction]}>
       <Icon icon={icon} color={tone} />

@@ -46,7 +46,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // React Native maps the `slider` role to no VoiceOver trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ADJUST_ACTIONS}

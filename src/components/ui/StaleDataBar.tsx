@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,6 +9,7 @@ import { TintedCard } from './TintedCard';
 
 /** A compact bar that states the age of cached content. */
 export function StaleDataBar({ title, detail }: { title: string; detail?: string }): ReactElement {
+  useAnnouncement(title);
   return (
     <TintedCard tone="warning" accessible role="alert" aria-live="polite" style={styles.bar}>
       <Icon icon={CloudOff} color="warning" size="sm" />

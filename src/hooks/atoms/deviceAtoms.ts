@@ -1,7 +1,16 @@
 import { atom } from 'jotai';
 
-/** The device time, refreshed by `useDeviceState` and on every feed response. */
-export const nowAtom = atom(0);
+/** For comparisons with a time that this device recorded. */
+export const deviceTimeAtom = atom(0);
+
+/** What to add to a device clock that is set wrong; 0 for one that is right. */
+export const clockOffsetMsAtom = atom(0);
+
+/** The current time. `useDeviceState` and every feed response write the device's time to it. */
+export const nowAtom = atom(
+  (get) => get(deviceTimeAtom) + get(clockOffsetMsAtom),
+  (_get, set, deviceTime: number) => set(deviceTimeAtom, deviceTime),
+);
 
 export const isOnlineAtom = atom(true);
 

@@ -1,50 +1,47 @@
 import { atom } from 'jotai';
-import { isInRegion } from '../../services/geometry/regions';
-import { detectSwarms } from '../../services/quakes/detectSwarms';
-import { writeCachedFeed } from '../../services/quakes/feedCache';
+import { computeClockOffsetMs } from '../../services/http/serverTime';
+import { readCachedFeed, writeCachedFeed } from '../../services/quakes/feedCache';
 import { fetchFeed } from '../../services/quakes/fetchFeed';
 import { EMPTY_FEED_STORE, mergeQuakes } from '../../services/quakes/mergeQuakes';
-import type { FeedId, FeedStores } from '../../types/feed';
-import type { Swarm } from '../../types/quake';
-import { nowAtom } from './deviceAtoms';
+import type { FeedFamily, FeedId, FeedResponse, FeedStores } from '../../types/feed';
+import { clockOffsetMsAtom, nowAtom } from './deviceAtoms';
 import { servicesAtom } from './servicesAtom';
+import { updateSwarmsAtom } from './swarmAtoms';
 
-const storesAtom = atom<FeedStores>({
+/** The live quakes of each feed family. */
+export const feedStoresAtom = atom<FeedStores>({
   all: EMPTY_FEED_STORE,
   '2.5': EMPTY_FEED_STORE,
   significant: EMPTY_FEED_STORE,
 });
 
-/** The swarms in Hawaii as of the newest `all` feed. */
-export const swarmsAtom = atom<Swarm[]>([]);
-
-/** The live quakes of each feed family. Writing it also updates `swarmsAtom`. */
-export const feedStoresAtom = atom(
-  (get) => get(storesAtom),
-  (get, set, stores: FeedStores) => {
-    const hasNewQuakes = stores.all !== get(storesAtom).all;
-    set(storesAtom, stores);
-    set(nowAtom, Date.now());
-    if (!hasNewQuakes) return;
-    const hawaiiQuakes = stores.all.quakes.filter((quake) => isInRegion(quake, 'hawaii'));
-    set(swarmsAtom, (swarms) => detectSwarms(hawaiiQuakes, get(nowAtom), swarms));
-  },
-);
-
 /** Changes only with the `all` family, which the monitoring feed belongs to. */
-export const allFeedStoreAtom = atom((get) => get(storesAtom).all);
+export const allFeedStoreAtom = atom((get) => get(feedStoresAtom).all);
 
-/** Whether the last request for a feed of the live source failed. */
-export const hasFeedFailedAtom = atom(false);
+/** The polled feeds whose last completed request failed. */
+export const failedFeedsAtom = atom<FeedId[]>([]);
+
+const mergeResponseAtom = atom(null, (get, set, family: FeedFamily, response: FeedResponse) => {
+  set(feedStoresAtom, (stores) => ({ ...stores, [family]: mergeQuakes(stores[family], response) }));
+  set(nowAtom, Date.now());
+  if (family === 'all') set(updateSwarmsAtom, get(allFeedStoreAtom));
+});
+
+/** Merges the cached response of each of `feedIds`. */
+export const restoreFeedsAtom = atom(null, async (get, set, feedIds: FeedId[]) => {
+  for (const feedId of feedIds) {
+    const response = await readCachedFeed(get(servicesAtom).fileStore, feedId);
+    if (response) set(mergeResponseAtom, feedId.family, response);
+  }
+});
 
 /** Fetches, merges and caches one feed. Resolves to the response's `generated` time. */
 export const refreshFeedAtom = atom(null, async (get, set, feedId: FeedId): Promise<number> => {
   const { fetch, config, fileStore } = get(servicesAtom);
   const response = await fetchFeed(fetch, config.usgsUrl, feedId);
-  const stores = get(feedStoresAtom);
-  const mergedStore = mergeQuakes(stores[feedId.family], response);
-  set(feedStoresAtom, { ...stores, [feedId.family]: mergedStore });
+  set(clockOffsetMsAtom, computeClockOffsetMs(response.serverTime, Date.now()));
+  set(mergeResponseAtom, feedId.family, response);
   // With storage full the previous cache stays intact, and live data must still be displayed.
-  await writeCachedFeed(fileStore, feedId.family, mergedStore).catch(() => undefined);
+  await writeCachedFeed(fileStore, feedId, response).catch(() => undefined);
   return response.generated;
 });

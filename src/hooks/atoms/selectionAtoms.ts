@@ -2,6 +2,7 @@ import { bisectLeft } from 'd3-array';
 import { atom, type Getter } from 'jotai';
 import { createCatalog } from '../../services/catalog/createCatalog';
 import { filterQuakes } from '../../services/catalog/filterQuakes';
+import { findSelectedQuake } from '../../services/catalog/findSelectedQuake';
 import { getLiveAnchorTime } from '../../services/quakes/getDataStatus';
 import { selectSourceQuakes } from '../../services/quakes/liveSources';
 import { LIVE_SOURCE_ID } from '../../services/quakes/parseFeed';
@@ -63,3 +64,9 @@ export const worldwideSelectionAtom = atom((get) => selectQuakes(get, 'world'));
 
 /** The quake that the user tapped last, which every view highlights. */
 export const selectedQuakeAtom = atom<Quake | null>(null);
+
+/** The current version of the selected quake, or null while the selection does not contain it. */
+export const displayedSelectedQuakeAtom = atom((get) => {
+  const selectedQuake = get(selectedQuakeAtom);
+  return selectedQuake && findSelectedQuake(get(quakeSelectionAtom), selectedQuake);
+});

@@ -1,10 +1,4 @@
-import {
-  useQueries,
-  useQuery,
-  useQueryClient,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useAtomValue, useStore } from 'jotai';
 import { useContext, useEffect } from 'react';
 import { findGeneratedTime } from '../../services/quakes/feedWindows';
@@ -15,9 +9,14 @@ import {
 } from '../../services/quakes/pollingPlan';
 import type { FeedId } from '../../types/feed';
 import type { AppStore } from '../atoms/createAppStore';
-import { feedStoresAtom, hasFeedFailedAtom, refreshFeedAtom } from '../atoms/feedAtoms';
+import { failedFeedsAtom, feedStoresAtom, refreshFeedAtom } from '../atoms/feedAtoms';
 import { liveRangeAtom, liveSourceIdAtom } from '../atoms/sourceAtoms';
 import { ScreenVisibilityContext } from '../useVisibleAtomValue';
+
+/** Unlike `isError`, this stays true while a query without data is being fetched again. */
+function hasFailed(state: { errorUpdatedAt: number; dataUpdatedAt: number }): boolean {
+  return state.errorUpdatedAt > state.dataUpdatedAt;
+}
 
 /** A query's data is the `generated` time of its response; the quakes go to `feedStoresAtom`. */
 function createFeedQuery(store: AppStore, feedId: FeedId): UseQueryOptions<number> {
@@ -35,7 +34,9 @@ function createFeedQuery(store: AppStore, feedId: FeedId): UseQueryOptions<numbe
     initialDataUpdatedAt: cachedTime,
     staleTime: period === 'day' ? 0 : pollIntervalMs,
     refetchInterval: ({ state }) =>
-      state.status === 'error' ? POLL_INTERVALS_MS.day : pollIntervalMs,
+      hasFailed(state)
+        ? Math.min(pollIntervalMs, state.errorUpdateCount ** 2 * POLL_INTERVALS_MS.day)
+        : pollIntervalMs,
   };
 }
 
@@ -46,16 +47,19 @@ export function useFeedPolling(): void {
   const sourceFeeds = listSourceFeeds(sourceId, useAtomValue(liveRangeAtom));
   const feeds = sourceId === 'all' ? sourceFeeds : [...sourceFeeds, MONITORING_FEED];
 
-  const results = useQueries({ queries: feeds.map((feedId) => createFeedQuery(store, feedId)) });
-  const hasFeedFailed = results.slice(0, sourceFeeds.length).some((result) => result.isError);
+  const failedFeeds = useQueries({
+    queries: feeds.map((feedId) => createFeedQuery(store, feedId)),
+    combine: (results) => feeds.filter((_, index) => results[index] && hasFailed(results[index])),
+  });
 
-  useEffect(() => store.set(hasFeedFailedAtom, hasFeedFailed), [hasFeedFailed, store]);
+  useEffect(() => store.set(failedFeedsAtom, failedFeeds), [failedFeeds, store]);
 }
 
 /** Polls one more feed while the calling screen is visible. */
-export function useFeedQuery(feedId: FeedId): UseQueryResult<number> {
+export function useFeedQuery(feedId: FeedId): { hasFailed: boolean } {
   const subscribed = useContext(ScreenVisibilityContext);
-  return useQuery({ ...createFeedQuery(useStore(), feedId), subscribed });
+  const result = useQuery({ ...createFeedQuery(useStore(), feedId), subscribed });
+  return { hasFailed: hasFailed(result) };
 }
 
 /** The returned function refetches the day feeds, and any longer feed that is due or has failed. */

@@ -1,9 +1,10 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { createQuake, createQuakes } from '../../../dev/factories/createQuake';
-import { SUMMARY_PATH } from '../../../dev/providers/usgs/createFeedBody';
+import { createFeedBody, SUMMARY_PATH } from '../../../dev/providers/usgs/createFeedBody';
 import { renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { createServicesWithQuakes, serveQuakes } from '../../../dev/testing/serveQuakes';
+import { MONITORING_FEED } from '../../services/quakes/pollingPlan';
 import { liveViewRecord } from '../../services/storage/liveViewRecord';
 import { DAY_MS, MINUTE_MS } from '../../services/time/durations';
 
@@ -51,6 +52,22 @@ it('pins a felt quake that the source and region exclude', async () => {
 
   const pinnedCard = await screen.findByLabelText('Recent quake');
   expect(within(pinnedCard).getByText('5 km N of Keokea')).toBeVisible();
+});
+
+it('pins a new quake when the device clock is a day fast', async () => {
+  const services = createFakeServices();
+  const serverTime = Date.now() - DAY_MS;
+  const body = createFeedBody(
+    MONITORING_FEED,
+    [createQuake({ mag: 3, time: serverTime })],
+    serverTime,
+  );
+  const headers = { date: new Date(serverTime).toUTCString() };
+  services.network.addRoute(SUMMARY_PATH, () => Response.json(body, { headers }));
+
+  await renderApp(services);
+
+  expect(await screen.findByLabelText('Recent quake')).toBeVisible();
 });
 
 it('opens the quakes of a swarm from its banner', async () => {
@@ -126,6 +143,18 @@ describe('with cached data', () => {
 
     expect(await screen.findByText(/^Offline — data from .*\d\d:\d\d HST$/)).toBeVisible();
     expect(screen.getByLabelText('Earthquakes: 2')).toBeVisible();
+  });
+
+  it('keeps the offline bar while the next request is pending', async () => {
+    const services = await launchAndCacheQuakes();
+    services.network.addRoute(SUMMARY_PATH, () => new Response(null, { status: 500 }));
+    await restartApp(services);
+    await screen.findByText('USGS can’t be reached right now.');
+    services.network.addRoute(SUMMARY_PATH, () => new Promise(() => undefined));
+
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS + 5000));
+
+    expect(screen.getByText('USGS can’t be reached right now.')).toBeVisible();
   });
 
   it.each([

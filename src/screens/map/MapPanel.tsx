@@ -1,12 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MagnitudeLegend } from '../../components/charts/MagnitudeLegend';
 import { QuakeRow, QuakeRowSkeleton } from '../../components/quakes/QuakeRow';
 import { AppText } from '../../components/ui/AppText';
 import { BottomPanel } from '../../components/ui/BottomPanel';
 import { Notice } from '../../components/ui/Notice';
-import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
+import { TextButton } from '../../components/ui/TextButton';
+import { displayedSelectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsInPane } from '../../hooks/useIsInPane';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSelectionMessage } from '../../hooks/useSelectionMessage';
@@ -34,13 +36,14 @@ function StrongestQuakeRow(): ReactElement {
 
 /** `viewHeight` is the height that the map and this panel share. */
 export function MapPanel({ viewHeight }: { viewHeight: number }): ReactElement {
+  const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { selection, state } = useQuakeSelection();
   const selectionMessage = useSelectionMessage();
   const isInPane = useIsInPane();
-  const selectedQuake = useVisibleAtomValue(selectedQuakeAtom);
-  const showsSelectedQuake = isInPane && selectedQuake?.sourceId === selection.catalog.sourceId;
+  const selectedQuake = useVisibleAtomValue(displayedSelectedQuakeAtom);
+  const showsSelectedQuake = isInPane && selectedQuake !== null;
   const sidePadding = {
     paddingLeft: insets.left + SPACING.lg,
     paddingRight: insets.right + SPACING.lg,
@@ -55,17 +58,29 @@ export function MapPanel({ viewHeight }: { viewHeight: number }): ReactElement {
   }
   return (
     <BottomPanel style={sidePadding}>
-      <AppText preset="bodyStrong" aria-live="polite">
-        {state === 'loading'
-          ? 'Loading earthquakes…'
-          : describeMarkers(selection.quakeIndexes.length)}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText preset="bodyStrong" aria-live="polite" style={styles.title}>
+          {state === 'loading'
+            ? 'Loading earthquakes…'
+            : describeMarkers(selection.quakeIndexes.length)}
+        </AppText>
+        {!isInPane && (
+          <TextButton label="See list" onPress={() => navigation.navigate('QuakeList')} />
+        )}
+      </View>
       <MagnitudeLegend />
       {(showsSelectedQuake || viewHeight / fontScale >= MIN_HEIGHT_FOR_ROW) && (
-        <View style={{ marginBottom: -SPACING.sm }}>
+        <View style={styles.quakeRow}>
           {showsSelectedQuake ? <QuakeRow quake={selectedQuake} /> : <StrongestQuakeRow />}
         </View>
       )}
     </BottomPanel>
   );
 }
+
+// The negative margins offset the height that the touch targets add.
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.md },
+  title: { flex: 1, paddingVertical: SPACING.md },
+  quakeRow: { marginBottom: -SPACING.sm },
+});

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QuakeMap } from '../../components/map/QuakeMap';
 import { QuakeSearchField } from '../../components/quakes/QuakeSearchField';
 import { IconButton } from '../../components/ui/IconButton';
-import { selectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
+import { displayedSelectedQuakeAtom } from '../../hooks/atoms/selectionAtoms';
 import { filterAtom } from '../../hooks/atoms/sourceAtoms';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useOpenQuake } from '../../hooks/useOpenQuake';
@@ -23,7 +23,7 @@ export function QuakeMapView({ filterControls }: { filterControls?: ReactNode })
   const { homePoint } = useSettings();
   const { selection } = useQuakeSelection();
   const { region } = useVisibleAtomValue(filterAtom);
-  const selectedQuake = useVisibleAtomValue(selectedQuakeAtom);
+  const selectedQuake = useVisibleAtomValue(displayedSelectedQuakeAtom);
   const openQuake = useOpenQuake();
   const [size, handleLayout] = useLayoutSize();
   const [controlsSize, handleControlsLayout] = useLayoutSize();

@@ -12,7 +12,7 @@ import type { RouteParameters } from '../../types/navigation';
 import { LINKING } from './linking';
 import { STACK_ROUTES } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
-import { TabNavigator } from './TabNavigator';
+import { CAN_DETACH_SCREENS, TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RouteParameters>();
 
@@ -44,6 +44,7 @@ export function RootNavigator(): ReactElement {
       onReady={hideSplashScreen}
     >
       <Stack.Navigator
+        detachInactiveScreens={CAN_DETACH_SCREENS}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
         screenLayout={({ route, children }) => (
           <ScreenBoundary routeKey={route.key}>{children}</ScreenBoundary>

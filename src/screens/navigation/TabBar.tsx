@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
@@ -10,6 +10,9 @@ import { TABS } from './tabs';
 
 /** Five labels must fit on a 320 dp phone. */
 const MAX_LABEL_FONT_SCALE = 1.1;
+
+/** React Native maps `tab` to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The bottom bar of a phone, or the side rail of a large screen. */
 export function TabBar({
@@ -21,7 +24,10 @@ export function TabBar({
   const { colors } = useTheme();
   const layoutStyle = isRail
     ? { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left }
-    : [styles.bar, { paddingBottom: insets.bottom, paddingHorizontal: insets.left }];
+    : [
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ];
 
   return (
     <View
@@ -34,7 +40,9 @@ export function TabBar({
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
             label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, state.routes[tabIndex].params)}

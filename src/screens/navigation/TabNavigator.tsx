@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotificationNavigation } from '../../hooks/alerts/useNotificationNavigation';
 import { useIsLargeScreen } from '../../hooks/useIsLargeScreen';
@@ -7,6 +8,9 @@ import type { TabParameters } from '../../types/navigation';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+
+/** On Android, a map that is detached before it is ready loses its markers. */
+export const CAN_DETACH_SCREENS = Platform.OS !== 'android';
 
 const Tab = createBottomTabNavigator<TabParameters>();
 
@@ -22,6 +26,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
+      detachInactiveScreens={CAN_DETACH_SCREENS}
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       screenLayout={({ route, children }) => (

@@ -1,5 +1,3 @@
-import { useIsFetching } from '@tanstack/react-query';
-import Activity from 'lucide-react-native/icons/activity';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EpicenterDots } from '../../components/map/EpicenterDots';
@@ -10,29 +8,26 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Skeleton } from '../../components/ui/Skeleton';
-import { StateMessage } from '../../components/ui/StateMessage';
-import { feedStoresAtom, swarmsAtom } from '../../hooks/atoms/feedAtoms';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { allFeedStoreAtom } from '../../hooks/atoms/feedAtoms';
+import { swarmsAtom } from '../../hooks/atoms/swarmAtoms';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useNow } from '../../hooks/useNow';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
-import { getFeedTime } from '../../services/alerts/triggers/alertSources';
 import { createCatalog } from '../../services/catalog/createCatalog';
 import { createSelection } from '../../services/catalog/createSelection';
 import { computeBoundingBox } from '../../services/geometry/boundingBox';
 import { describeSwarm } from '../../services/quakes/describeSwarm';
 import { LIVE_SOURCE_ID } from '../../services/quakes/parseFeed';
-import { POLL_INTERVALS_MS } from '../../services/quakes/pollingPlan';
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../styles/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/tokens';
 import type { Swarm } from '../../types/quake';
+import { MissingSwarm } from './MissingSwarm';
 
 const MAP_MARGIN_DEGREES = 0.16;
 const MAP_HEIGHT_RATIO = 0.2;
-const LOADING_HEIGHT = 220;
 
 function SwarmQuakes({ swarm }: { swarm: Swarm }): ReactElement {
   const { height } = useWindowDimensions();
-  const { quakes } = useVisibleAtomValue(feedStoresAtom).all;
+  const { quakes } = useVisibleAtomValue(allFeedStoreAtom);
   const selection = useMemo(() => {
     const memberIds = new Set(swarm.quakeIds);
     const members = quakes.filter((quake) => memberIds.has(quake.id));
@@ -67,33 +62,18 @@ function SwarmQuakes({ swarm }: { swarm: Swarm }): ReactElement {
   );
 }
 
-export function SwarmScreen({ route, navigation }: ScreenProps<'Swarm'>): ReactElement {
+export function SwarmScreen({ route }: ScreenProps<'Swarm'>): ReactElement {
   const { swarmId } = route.params;
-  const isFetching = useIsFetching({ queryKey: ['feed'] }) > 0;
   // An alert names one of the swarm's quakes, because the server's swarm id can differ.
-  const swarm = useVisibleAtomValue(swarmsAtom).find(
-    ({ id, quakeIds }) => id === swarmId || quakeIds.includes(swarmId),
+  const swarm = useVisibleAtomValue(swarmsAtom).find(({ id, quakeIds, initialQuakeIds }) =>
+    [id, ...quakeIds, ...initialQuakeIds].includes(swarmId),
   );
-  const feedAgeMs = useNow() - getFeedTime(useVisibleAtomValue(feedStoresAtom).all);
   if (swarm) return <SwarmQuakes swarm={swarm} />;
-  // After a cold start from a notification, the cached feed predates the swarm.
-  if (isFetching && feedAgeMs > 2 * POLL_INTERVALS_MS.day) {
-    return (
-      <Screen header={<ScreenHeader title="Swarm" />}>
-        <View style={styles.overview}>
-          <Skeleton height={LOADING_HEIGHT} radius={RADII.card} />
-        </View>
-      </Screen>
-    );
-  }
   return (
     <Screen header={<ScreenHeader title="Swarm" />}>
-      <StateMessage
-        icon={Activity}
-        title="This swarm is no longer active"
-        message="A swarm ends after 12 hours without a new quake."
-        action={{ label: 'See recent earthquakes', onPress: () => navigation.replace('QuakeList') }}
-      />
+      <ScrollContent>
+        <MissingSwarm />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -12,10 +12,10 @@ import { useSlicedResult } from '../../hooks/useSlicedResult';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { computeTrends } from '../../services/charts/computeTrends';
 import { RADII } from '../../styles/tokens';
-import { AreaChart } from './AreaChart';
 import { DepthChart } from './DepthChart';
 import { MagnitudeChart } from './MagnitudeChart';
 import { RateChart } from './RateChart';
+import { VolcanoCountsChart } from './VolcanoCountsChart';
 
 const CHART_SKELETON = <Skeleton height={284} radius={RADII.card} />;
 
@@ -49,7 +49,7 @@ export function TrendsView(): ReactElement {
           />
           <Columns
             first={<MagnitudeChart bins={trends.magnitudeBins} />}
-            second={<AreaChart areaCounts={trends.areaCounts} />}
+            second={<VolcanoCountsChart areaCounts={trends.areaCounts} />}
           />
         </>
       )}

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createQuake } from '../../../dev/factories/createQuake';
 import { isInRegion, REGION_IDS } from '../geometry/regions';
+import { VOLCANOES } from '../geometry/volcanoes';
 import { parseSearchQuery } from '../quakes/parseSearchQuery';
 import { createCatalog } from './createCatalog';
 import { filterQuakes } from './filterQuakes';
@@ -33,6 +34,17 @@ it('matches every USGS spelling of a place', () => {
   );
 
   expect(selectQuakes(quakes, parseSearchQuery('PAHALA'))).toEqual(quakes.slice(0, 3));
+});
+
+it.each([
+  ['Kīlauea', 0],
+  ['mauna loa', 1],
+  ['loihi', 2],
+])('matches the volcano name %p by area', (query, expectedIndex) => {
+  const summits = [VOLCANOES.kilauea, VOLCANOES.maunaLoa, VOLCANOES.kamaehuakanaloa];
+  const quakes = summits.map(({ lat, lon }) => createQuake({ lat, lon }));
+
+  expect(selectQuakes(quakes, parseSearchQuery(query))).toEqual([quakes[expectedIndex]]);
 });
 
 it('applies a minimum magnitude to the displayed value', () => {

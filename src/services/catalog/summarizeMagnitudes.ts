@@ -21,6 +21,7 @@ const summaryCache = new WeakMap<QuakeSelection, MagnitudeSummary>();
 function computeSummary(selection: QuakeSelection, rankCount: number): MagnitudeSummary {
   const { quakeIndexes } = selection;
   const { magnitudes } = selection.catalog;
+  // Without a JIT, a local is faster to read than an import.
   const nullMagnitude = NULL_MAGNITUDE;
   const rankKeys = new Float64Array(2 * rankCount);
   let keyCount = 0;
@@ -36,8 +37,9 @@ function computeSummary(selection: QuakeSelection, rankCount: number): Magnitude
 
     rankKeys[keyCount++] = hundredths * INDEX_RANGE + quakeIndexes[position];
     if (keyCount === rankKeys.length) {
+      rankKeys.sort().reverse();
       keyCount = rankCount;
-      cutoffHundredths = Math.floor(rankKeys.sort().reverse()[rankCount - 1] / INDEX_RANGE);
+      cutoffHundredths = Math.floor(rankKeys[rankCount - 1] / INDEX_RANGE);
     }
   }
 

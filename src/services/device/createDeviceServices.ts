@@ -4,8 +4,9 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import { z } from 'zod';
 import type { AppConfig, AppServices } from '../../types/services';
 import { USGS_URL } from '../http/officialLinks';
@@ -59,6 +60,10 @@ export function createDeviceServices(config: AppConfig = readBuildConfig()): App
     playSelectionHaptic() {
       // Rejects on a device without a haptic engine.
       selectionAsync().catch(() => undefined);
+    },
+    applyNativeTheme(preference, backgroundColor) {
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+      void setBackgroundColorAsync(backgroundColor);
     },
     hideSplashScreen: () => SplashScreen.hide(),
   };

@@ -25,7 +25,11 @@ const VOLCANO_BBOXES: (BoundingBox & { id: VolcanoId })[] = [
 /** Assigns a hypocenter to an approximate area. `depthKm` is NaN when unknown. */
 export function findSeismicArea(epicenter: Coordinates, depthKm: number): SeismicAreaId {
   if (depthKm > PAHALA_MIN_DEPTH_KM && isInBoundingBox(epicenter, PAHALA_BBOX)) return 'deepPahala';
-  return VOLCANO_BBOXES.find((bbox) => isInBoundingBox(epicenter, bbox))?.id ?? 'elsewhere';
+  // An indexed loop, because a search calls this for each of 300,000 rows.
+  for (let index = 0; index < VOLCANO_BBOXES.length; index++) {
+    if (isInBoundingBox(epicenter, VOLCANO_BBOXES[index])) return VOLCANO_BBOXES[index].id;
+  }
+  return 'elsewhere';
 }
 
 export function getSeismicAreaName(areaId: SeismicAreaId): string {

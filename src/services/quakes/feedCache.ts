@@ -1,46 +1,41 @@
 import { z } from 'zod';
-import type { FeedFamily, FeedStore, FeedStores } from '../../types/feed';
+import type { FeedId, FeedResponse } from '../../types/feed';
 import type { FileStore } from '../../types/storage';
-import { EMPTY_FEED_STORE } from './mergeQuakes';
 import { quakeSchema } from './quakeSchema';
 
 const FORMAT_VERSION = 1;
 
 const cachedFeedSchema = z.object({
   version: z.literal(FORMAT_VERSION),
-  store: z.object({
-    quakes: z.array(quakeSchema),
-    windows: z.array(z.object({ start: z.number(), generated: z.number() })),
-  }),
+  generated: z.number(),
+  quakes: z.array(quakeSchema),
 });
 
-function getCacheFilename(family: FeedFamily): string {
-  return `feed-${family}.json`;
+/** Each feed has its own file, so that a poll of the day does not rewrite the month. */
+function getCacheFilename({ family, period }: FeedId): string {
+  return `feed-${family}_${period}.json`;
 }
 
-async function readCachedFeed(fileStore: FileStore, family: FeedFamily): Promise<FeedStore> {
+/** Resolves to null for a missing or unreadable file, which the next response replaces. */
+export async function readCachedFeed(
+  fileStore: FileStore,
+  feedId: FeedId,
+): Promise<FeedResponse | null> {
   try {
-    const text = await fileStore.readText(getCacheFilename(family));
-    return text === null ? EMPTY_FEED_STORE : cachedFeedSchema.parse(JSON.parse(text)).store;
+    const text = await fileStore.readText(getCacheFilename(feedId));
+    if (text === null) return null;
+    const { generated, quakes } = cachedFeedSchema.parse(JSON.parse(text));
+    return { feedId, generated, quakes };
   } catch {
-    // An unreadable cache is equivalent to none: the next response replaces it.
-    return EMPTY_FEED_STORE;
+    return null;
   }
-}
-
-export async function readCachedFeeds(fileStore: FileStore): Promise<FeedStores> {
-  return {
-    all: await readCachedFeed(fileStore, 'all'),
-    '2.5': await readCachedFeed(fileStore, '2.5'),
-    significant: await readCachedFeed(fileStore, 'significant'),
-  };
 }
 
 export function writeCachedFeed(
   fileStore: FileStore,
-  family: FeedFamily,
-  store: FeedStore,
+  feedId: FeedId,
+  { generated, quakes }: FeedResponse,
 ): Promise<void> {
-  const text = JSON.stringify({ version: FORMAT_VERSION, store });
-  return fileStore.writeFile(getCacheFilename(family), text);
+  const text = JSON.stringify({ version: FORMAT_VERSION, generated, quakes });
+  return fileStore.writeFile(getCacheFilename(feedId), text);
 }

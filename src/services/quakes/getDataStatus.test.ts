@@ -17,7 +17,8 @@ function getStatus(fetchedFeeds, overrides = {}) {
     stores: { all },
     sourceId: 'all',
     range: 'd7',
-    isUnreachable: false,
+    failedFeeds: [],
+    isOnline: true,
     now: NOW,
     ...overrides,
   });
@@ -36,24 +37,40 @@ it('is ready when a day feed continues an earlier week feed', () => {
   ).toMatchObject({ state: 'ready', partialStart: null });
 });
 
-it('is loading when there is a gap between the week and the day', () => {
-  expect(
-    getStatus([
-      ['week', 3 * DAY_MS],
+it('displays partial data while a gap between the week and the day is being filled', () => {
+  const status = getStatus([
+    ['week', 3 * DAY_MS],
+    ['day', 0],
+  ]);
+
+  expect(status).toMatchObject({ freshness: 'updating', partialStart: NOW - DAY_MS });
+});
+
+it('does not treat data of an hour ago as current', () => {
+  expect(getStatus([['week', 60 * MINUTE_MS]]).freshness).toBe('updating');
+});
+
+it('stays current when only the refetch of a complete week fails', () => {
+  const status = getStatus(
+    [
+      ['week', 20 * MINUTE_MS],
       ['day', 0],
-    ]).state,
-  ).toBe('loading');
+    ],
+    { failedFeeds: [{ family: 'all', period: 'week' }] },
+  );
+
+  expect(status.freshness).toBe('current');
 });
 
 it('reports where partial data starts while USGS is unreachable', () => {
-  expect(getStatus([['day', 0]], { isUnreachable: true })).toMatchObject({
+  expect(getStatus([['day', 0]], { isOnline: false })).toMatchObject({
     state: 'ready',
     partialStart: NOW - DAY_MS,
   });
 });
 
 it('is an error when nothing is stored and USGS is unreachable', () => {
-  expect(getStatus([], { isUnreachable: true }).state).toBe('error');
+  expect(getStatus([], { isOnline: false }).state).toBe('error');
 });
 
 it('anchors current data at now', () => {
@@ -61,7 +78,7 @@ it('anchors current data at now', () => {
 });
 
 it('anchors offline data at its own time', () => {
-  const status = getStatus([['day', 2 * DAY_MS]], { range: 'h24', isUnreachable: true });
+  const status = getStatus([['day', 2 * DAY_MS]], { range: 'h24', isOnline: false });
 
   expect(getLiveAnchorTime(status, NOW)).toBe(NOW - 2 * DAY_MS);
 });

@@ -5,7 +5,8 @@ import { parseQuakeFeature } from './parseQuakeFeature';
 /** The `sourceId` of every quake from a live feed. */
 export const LIVE_SOURCE_ID = 'usgs';
 
-const FEED_FAMILIES = ['all', '2.5', 'significant'] as const;
+export const FEED_FAMILIES = ['all', '2.5', 'significant'] as const;
+export const FEED_PERIODS = ['day', 'week', 'month'] as const;
 
 const feedSchema = z.object({
   type: z.literal('FeatureCollection'),
@@ -15,7 +16,7 @@ const feedSchema = z.object({
 
 const feedIdSchema = z.object({
   family: z.enum(FEED_FAMILIES),
-  period: z.enum(['day', 'week', 'month']),
+  period: z.enum(FEED_PERIODS),
 });
 
 export function parseFeedId(url: string): FeedId | null {

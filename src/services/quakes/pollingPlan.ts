@@ -3,6 +3,7 @@ import type { FeedId, FeedPeriod } from '../../types/feed';
 import type { RelativeRangeId } from '../../types/filter';
 import { MINUTE_MS } from '../time/durations';
 import { SOURCE_FAMILIES } from './liveSources';
+import { FEED_FAMILIES, FEED_PERIODS } from './parseFeed';
 
 /** Polled whatever the source is, for the pinned quake, swarms and alerts. */
 export const MONITORING_FEED: FeedId = { family: 'all', period: 'day' };
@@ -25,4 +26,9 @@ export function listSourceFeeds(sourceId: LiveSourceId, range: RelativeRangeId):
   return SOURCE_FAMILIES[sourceId].flatMap((family) =>
     RANGE_PERIODS[range].map((period) => ({ family, period })),
   );
+}
+
+/** Returns every feed that any source and range polls. */
+export function listAllFeeds(): FeedId[] {
+  return FEED_FAMILIES.flatMap((family) => FEED_PERIODS.map((period) => ({ family, period })));
 }

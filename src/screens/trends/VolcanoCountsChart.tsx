@@ -8,7 +8,7 @@ import { formatCount, formatInteger } from '../../services/formatting/formatNumb
 import { getSeismicAreaName } from '../../services/geometry/findSeismicArea';
 import { SPACING } from '../../styles/tokens';
 
-export function AreaChart({ areaCounts }: { areaCounts: AreaCount[] }): ReactElement {
+export function VolcanoCountsChart({ areaCounts }: { areaCounts: AreaCount[] }): ReactElement {
   const maxCount = Math.max(1, areaCounts[0].count);
   return (
     <ChartCard title="Earthquakes by volcano" subtitle="Grouped by approximate area">

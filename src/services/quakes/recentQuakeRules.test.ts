@@ -1,6 +1,6 @@
 import { createQuake } from '../../../dev/factories/createQuake';
 import { MINUTE_MS } from '../time/durations';
-import { needsTsunamiAdvice, selectPinnedQuakes } from './selectPinnedQuakes';
+import { needsTsunamiAdvice, selectPinnedQuakes } from './recentQuakeRules';
 
 const NOW = Date.now();
 
