@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'benchmarks/screens/**'];
 
 // Each of these index modules adds megabytes to the bundle.
 const BARREL_IMPORTS = [

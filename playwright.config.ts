@@ -13,6 +13,12 @@ function findChromiumPath(): string | undefined {
     .find((candidatePath) => existsSync(candidatePath));
 }
 
+const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
+  // Phones do not hint glyphs, and hinting changes where text wraps.
+  args: ['--font-render-hinting=none'],
+};
+
 export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
@@ -27,6 +33,13 @@ export default defineConfig({
       testMatch: '*.shots.ts',
       fullyParallel: true,
     },
+    {
+      name: 'timing',
+      testDir: 'benchmarks/screens',
+      testMatch: '*.timing.ts',
+      timeout: 400_000,
+      use: { launchOptions: { ...launchOptions, args: ['--js-flags=--jitless'] } },
+    },
   ],
   use: {
     baseURL: E2E_URLS.appUrl,
@@ -34,14 +47,10 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Pacific/Honolulu',
     actionTimeout: 30_000,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
-      // Phones do not hint glyphs, and hinting changes where text wraps.
-      args: ['--font-render-hinting=none'],
-    },
+    launchOptions,
   },
   webServer: {
-    command: `npm run dev -- --port ${E2E_PORT} --temporary-database`,
+    command: `npm run dev -- --port ${E2E_PORT} --temporary-database ${process.env.E2E_OPTIONS ?? ''}`,
     url: E2E_URLS.appUrl,
     reuseExistingServer: !process.env.CI,
     timeout: 120_000,

@@ -13,6 +13,7 @@ const { values: options } = parseArgs({
   options: {
     live: { type: 'boolean', default: false },
     phone: { type: 'boolean', default: false },
+    optimized: { type: 'boolean', default: false },
     port: { type: 'string', default: String(DEFAULT_APP_PORT) },
     'temporary-database': { type: 'boolean', default: false },
   },
@@ -22,6 +23,7 @@ function startBundler(): ChildProcess {
   const entryArguments = options.phone
     ? ['dev/phone', '--dev-client', '--scheme', 'olai']
     : ['dev/browser', '--web'];
+  if (options.optimized) entryArguments.push('--no-dev');
   return spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', ...entryArguments, '--port', options.port],
@@ -75,8 +77,8 @@ async function startDevelopment(): Promise<void> {
 
   const bundler = startBundler();
   if (!options.phone) console.log(`\nŌlaʻi is at ${appUrl}\n`);
-  process.on('SIGINT', () => bundler.kill());
-  process.on('SIGTERM', () => bundler.kill());
+  // Expo's own shutdown waits for as long as a browser tab is connected.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => bundler.kill('SIGKILL'));
   bundler.on('exit', (exitCode) => process.exit(exitCode ?? 0));
 }
 
