@@ -28,6 +28,10 @@ it.each([
   ['aa vs pahoehoe', 'What is the difference between pāhoehoe and ʻaʻā?'],
   ['puu oo', 'What was the Puʻuʻōʻō eruption?'],
   ['after shock', 'What is an aftershock?'],
+  ['volcano dangerous', 'Is it safe to visit Hawaiʻi Island during an eruption?'],
+  ['is vog dangerous', 'Is vog bad for my health?'],
+  ['types of lava', 'What is the difference between pāhoehoe and ʻaʻā?'],
+  ['earthquake just now', 'How do I report an earthquake that I felt?'],
   ['liquef', 'What is liquefaction?'],
 ])('ranks a relevant entry in the top three for "%s"', (query, expectedQuestion) => {
   expect(searchQuestions(query).slice(0, 3)).toContain(expectedQuestion);
