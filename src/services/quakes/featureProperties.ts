@@ -18,7 +18,7 @@ export type FeatureProperties = Partial<Record<PropertyName, unknown>>;
 const propertyNameByKey = new Map<string, PropertyName | null>();
 
 function resolvePropertyName(key: string): PropertyName | null {
-  const normalizedKey = key.toLowerCase().replace(/[\s_()-]/g, '');
+  const normalizedKey = key.toLowerCase().replace(/[\s_()/#-]/g, '');
   const propertyName = PROPERTY_NAMES.find((name) => name === normalizedKey) ?? null;
   if (propertyNameByKey.size >= MAX_CACHED_KEY_COUNT) propertyNameByKey.clear();
   propertyNameByKey.set(key, propertyName);

@@ -15,8 +15,18 @@ it.each(['Time', 'origin_time', 'TIMESTAMP', 'DateTime', 'date'])(
   },
 );
 
-it('joins a date with a separate time of day', () => {
-  const quake = parseFeature({ date: '2018-05-04', time: '22:32:54' });
+it.each([
+  ['2018-05-04', '22:32:54'],
+  [20180504, '22:32:54'],
+  [Date.UTC(2018, 4, 4), '22:32:54'],
+  ['2018-05-04T00:00:00Z', '22:32:54Z'],
+  ['2018-05-04T00:00:00-10:00', '12:32:54'],
+])('joins the date %p with the separate time of day %p', (date, time) => {
+  expect(parseFeature({ date, time })).toMatchObject({ time: ORIGIN_TIME });
+});
+
+it('ignores a separate time of day if the date has its own', () => {
+  const quake = parseFeature({ date: '2018-05-04T22:32:54Z', time: '12:32:54' });
 
   expect(quake).toMatchObject({ time: ORIGIN_TIME });
 });
@@ -41,6 +51,10 @@ it.each(['', ' ', 'n/a', '3,4', false, 99])('has no magnitude for the value %p',
 
 it('prefers a depth property to the third coordinate', () => {
   expect(parseFeature({ depth: 7.1 }, [1, 42, -7.1])).toMatchObject({ depthKm: 7.1 });
+});
+
+it.each(['depth_km', 'Depth (km)', 'Depth/km'])('reads the depth from %s', (key) => {
+  expect(parseFeature({ [key]: 8.1 }, [13, 42])).toMatchObject({ depthKm: 8.1 });
 });
 
 it('has an unknown depth without a depth property or a third coordinate', () => {

@@ -7,9 +7,7 @@ import {
   type FeatureProperties,
 } from './featureProperties';
 import { MAX_MAGNITUDE, MIN_MAGNITUDE } from './magnitude';
-import { parseTime } from './parseTime';
-
-const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
+import { parseDateAndTime, parseTime } from './parseTime';
 
 /** The part of a feature that is missing or invalid. */
 export type SkipReason = 'geometry' | 'coordinates' | 'axisOrder' | 'magnitude' | 'time';
@@ -45,14 +43,13 @@ function readMagnitude(properties: FeatureProperties): number | null {
 
 function readOriginTime(properties: FeatureProperties): number | null {
   const { time, origintime, timestamp, datetime, date } = properties;
-  const originTime =
-    parseTime(time) ?? parseTime(origintime) ?? parseTime(timestamp) ?? parseTime(datetime);
-  if (originTime !== null) return originTime;
-
-  // Reading `date` alone would move a quake with a separate time of day to midnight.
-  const timeOfDay = parseText(time ?? origintime);
-  if (timeOfDay === '') return parseTime(date);
-  return parseTime(`${parseText(date).slice(0, ISO_DATE_LENGTH)}T${timeOfDay}`);
+  return (
+    parseTime(time) ??
+    parseTime(origintime) ??
+    parseTime(timestamp) ??
+    parseTime(datetime) ??
+    parseDateAndTime(date, parseText(time ?? origintime))
+  );
 }
 
 /** Converts one GeoJSON feature. A schema library is too slow for 300,000 calls without a JIT. */
