@@ -31,6 +31,8 @@ const documentArbitrary = fc
 
 const chunkLengthArbitrary = fc.integer({ min: 1, max: 200 });
 
+afterEach(() => jest.restoreAllMocks());
+
 it('agrees with JSON.parse for any key order, whitespace and chunk length', () => {
   fc.assert(
     fc.property(documentArbitrary, chunkLengthArbitrary, (text, chunkLength) => {
@@ -66,4 +68,13 @@ it.each([
 
 it('refuses invalid JSON without waiting for the end of the file', () => {
   expect(() => createFeatureParser().parseChunk(`${HEADER}{"mag":NaN},{`)).toThrow('invalidJson');
+});
+
+it('parses a chunk once when its features contain arrays of objects', () => {
+  const feature = '{"type":"Feature","picks":[{"phase":"P"},{"phase":"S"}]}';
+  const parseJson = jest.spyOn(JSON, 'parse');
+
+  createFeatureParser().parseChunk(`${HEADER}${feature},${feature}`);
+
+  expect(parseJson).toHaveBeenCalledTimes(1);
 });

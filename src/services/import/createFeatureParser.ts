@@ -4,7 +4,7 @@ import { scanJson, START_POSITION } from './scanJson';
 
 /** Bounds the text that each chunk copies and reparses, which keeps the total time linear. */
 const MAX_PENDING_LENGTH = 1_000_000;
-const MAX_GUESSED_BRACE_COUNT = 16;
+const FEATURE_PREFIX_PATTERN = /^\s*\{\s*"\w+"/;
 
 /** Parses a GeoJSON FeatureCollection in batches. Each method returns the features it completed. */
 interface FeatureParser {
@@ -21,17 +21,13 @@ function parseJsonOrNull(text: string): unknown {
   }
 }
 
-/** Returns the index of the comma in the last `},{` of `text`, or -1. It can be inside a feature. */
+/**
+ * Returns the index of the comma before the last object that opens like the first feature of `text`,
+ * with the same whitespace and first key, or -1. That object can be inside a feature.
+ */
 function guessLastSeparator(text: string): number {
-  const separatorPattern = /\}\s*,\s*\{/y;
-  let braceIndex = text.length;
-  for (let braceCount = 0; braceCount < MAX_GUESSED_BRACE_COUNT; braceCount++) {
-    braceIndex = text.lastIndexOf('}', braceIndex - 1);
-    if (braceIndex < 0) break;
-    separatorPattern.lastIndex = braceIndex;
-    if (separatorPattern.test(text)) return text.indexOf(',', braceIndex);
-  }
-  return -1;
+  const featurePrefix = FEATURE_PREFIX_PATTERN.exec(text)?.[0];
+  return featurePrefix === undefined ? -1 : text.lastIndexOf(`,${featurePrefix}`);
 }
 
 export function createFeatureParser(): FeatureParser {
