@@ -4,6 +4,8 @@ import { ensureCapacity } from './ensureCapacity';
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 /** The values of a small dictionary repeat across rows, so each is decoded once. */
 const MAX_CACHED_DICTIONARY_SIZE = 10_000;
+/** A Map rehashes all of its entries when it grows, which would block at the size of a catalog. */
+const MAX_MAP_SIZE = 65_536;
 
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
@@ -18,12 +20,22 @@ interface DictionaryBuilder {
 }
 
 export function createDictionaryBuilder(): DictionaryBuilder {
-  const codeByValue = new Map<string, number>();
+  let codeByValue = new Map<string, number>();
+  let fullMaps: Map<string, number>[] = [];
+  let size = 0;
   let offsets = new Uint32Array(1);
   let bytes = new Uint8Array(0);
 
+  function findInFullMaps(value: string): number | undefined {
+    return fullMaps.find((map) => map.has(value))?.get(value);
+  }
+
   function addValue(value: string): number {
-    const code = codeByValue.size;
+    if (codeByValue.size === MAX_MAP_SIZE) {
+      fullMaps.push(codeByValue);
+      codeByValue = new Map();
+    }
+    const code = size++;
     const start = offsets[code];
     bytes = ensureCapacity(bytes, start + value.length * MAX_UTF8_BYTES_PER_CODE_UNIT, Uint8Array);
     offsets = ensureCapacity(offsets, code + 2, Uint32Array);
@@ -33,11 +45,11 @@ export function createDictionaryBuilder(): DictionaryBuilder {
   }
 
   return {
-    hasValue: (value) => codeByValue.has(value),
-    encodeValue: (value) => codeByValue.get(value) ?? addValue(value),
+    hasValue: (value) => codeByValue.has(value) || findInFullMaps(value) !== undefined,
+    encodeValue: (value) => codeByValue.get(value) ?? findInFullMaps(value) ?? addValue(value),
     finishDictionary() {
-      const { size } = codeByValue;
       codeByValue.clear();
+      fullMaps = [];
       return { offsets: offsets.slice(0, size + 1), bytes: bytes.slice(0, offsets[size]) };
     },
   };
