@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useStore } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useAlertRuleActions } from '../../hooks/alerts/useAlertRuleActions';
 import { alertRulesAtom } from '../../hooks/atoms/alertAtoms';
+import { createZodResolver } from '../../hooks/createZodResolver';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -40,7 +40,7 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): ReactE
   );
   const form = useForm<AlertFormValues>({
     defaultValues: createFormValues(rule, settings.units),
-    resolver: zodResolver(createAlertFormSchema(settings)),
+    resolver: createZodResolver(createAlertFormSchema(settings)),
     mode: 'onTouched',
   });
   const guard = useDiscardGuard(form.formState.isDirty);

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/tokens';
+
+const QUESTION = 'Leave without saving this alert?';
 
 interface DiscardPromptProps {
   onDiscard: () => void;
@@ -11,10 +14,11 @@ interface DiscardPromptProps {
 }
 
 export function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps): ReactElement {
+  useAnnouncement(QUESTION);
   return (
     <Card>
       <AppText preset="bodyStrong" role="alert" aria-live="assertive" align="center">
-        Leave without saving this alert?
+        {QUESTION}
       </AppText>
       <View style={styles.buttons}>
         <Button label="Discard" variant="destructive" onPress={onDiscard} style={styles.button} />

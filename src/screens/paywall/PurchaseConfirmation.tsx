@@ -9,11 +9,14 @@ import { AppText } from '../../components/ui/AppText';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { describeExpiry, PLAN_NAMES } from '../../services/billing/describePlan';
 import { SPACING } from '../../styles/tokens';
 import type { ActivePlan } from '../../types/billing';
 import { IslandIllustration } from './IslandIllustration';
+
+const CONFIRMATION = 'Everything is unlocked.';
 
 const PAID_FEATURES = [
   { icon: Box, title: '3D Cloud and Spin View', subtitle: 'Orbit the quakes under the island' },
@@ -24,6 +27,7 @@ const PAID_FEATURES = [
 
 export function PurchaseConfirmation({ activePlan }: { activePlan: ActivePlan }): ReactElement {
   const now = useNow();
+  useAnnouncement(CONFIRMATION);
   return (
     <ScrollContent>
       <View style={styles.illustration}>
@@ -33,7 +37,7 @@ export function PurchaseConfirmation({ activePlan }: { activePlan: ActivePlan })
         <AppText preset="title" align="center">
           Mahalo!
         </AppText>
-        <AppText align="center">Everything is unlocked.</AppText>
+        <AppText align="center">{CONFIRMATION}</AppText>
         <AppText preset="caption" color="textSecondary" align="center">
           {PLAN_NAMES[activePlan.planId]} · {describeExpiry(activePlan, now)}
         </AppText>
