@@ -6,7 +6,7 @@ import {
 } from '../../services/billing/selectActivePlan';
 import type { Entitlement } from '../../types/billing';
 import { createRecordAtom } from './createRecordAtom';
-import { nowAtom } from './deviceAtoms';
+import { deviceTimeAtom, nowAtom } from './deviceAtoms';
 import { servicesAtom } from './servicesAtom';
 
 const storedEntitlementAtom = createRecordAtom(entitlementRecord);
@@ -26,11 +26,16 @@ export const entitlementAtom = atom(
   },
 );
 
-export const activePlanAtom = atom((get) => selectActivePlan(get(entitlementAtom), get(nowAtom)));
+/** A purchase has times from both clocks, so access ends only when both have passed its end. */
+const accessTimeAtom = atom((get) => Math.min(get(nowAtom), get(deviceTimeAtom)));
+
+export const activePlanAtom = atom((get) =>
+  selectActivePlan(get(entitlementAtom), get(accessTimeAtom)),
+);
 
 /** Whether the paid features are available. */
 export const isUnlockedAtom = atom((get) => get(activePlanAtom) !== null);
 
 export const hasRedundantSubscriptionAtom = atom((get) =>
-  hasRedundantSubscription(get(entitlementAtom), get(nowAtom)),
+  hasRedundantSubscription(get(entitlementAtom), get(accessTimeAtom)),
 );
