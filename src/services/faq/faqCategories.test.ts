@@ -8,6 +8,10 @@ function findDuplicates<Value>(values: Value[]) {
   return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
+it('has exactly 471 entries', () => {
+  expect(FAQ_ENTRIES).toHaveLength(471);
+});
+
 it('has as many entries as FAQ_ENTRY_COUNT states', () => {
   expect(FAQ_ENTRIES).toHaveLength(FAQ_ENTRY_COUNT);
 });

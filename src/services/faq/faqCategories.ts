@@ -13,6 +13,7 @@ import monitoring from '../../../assets/faq/monitoring.json';
 import namesAndTraditions from '../../../assets/faq/names-and-traditions.json';
 import safety from '../../../assets/faq/safety.json';
 import tsunamis from '../../../assets/faq/tsunamis.json';
+import usingOlai from '../../../assets/faq/using-olai.json';
 import visiting from '../../../assets/faq/visiting.json';
 import type { FaqCategory, FaqEntry } from '../../types/faq';
 
@@ -34,6 +35,7 @@ const CATEGORY_FILES = [
   islandHistory,
   namesAndTraditions,
   visiting,
+  usingOlai,
 ];
 
 export const FAQ_CATEGORIES: FaqCategory[] = CATEGORY_FILES.map((file) => ({
