@@ -10,6 +10,13 @@ const FORECASTS = [
 
 const SYNOPSES_BY_PHASE = {
   fountaining: [
+    'Episode 12 began earlier than expected.',
+    'The twelfth episode began at dawn.',
+    'Without warning, lava fountaining began at dawn.',
+    'Episode 12 paused at noon and resumed at 2 p.m.',
+    'Lava fountaining has not stopped.',
+    'North vent fountaining stopped, but the south vent continues to fountain.',
+    'Lava fountains, which could drop tephra on the highway, are 900 feet high.',
     'The pause in the eruption ended at dawn when episode 12 began.',
     'Episode 12 began at dawn and the plume is over Pāhala.',
     'Precursory activity escalated into sustained fountaining at dawn.',
@@ -27,6 +34,12 @@ const SYNOPSES_BY_PHASE = {
     'The rift eruption continues. Fountains reached 50 m overnight. The summit is not erupting.',
   ],
   lavaActive: [
+    'Kīlauea continues to erupt at its summit.',
+    'Mauna Loa has started to erupt.',
+    'Kīlauea is once again erupting.',
+    'HVO has confirmed an eruption on the rift zone.',
+    'The eruption continues, although lava fountains are no longer visible.',
+    'The eruption is paused. Two short overflows occurred overnight.',
     'Precursory activity began with fountains 15 feet high.',
     'Precursory activity ahead of episode 12 began around noon.',
     'Low dome fountains are feeding a short flow.',
@@ -38,6 +51,10 @@ const SYNOPSES_BY_PHASE = {
     'The lava lake remains active.',
   ],
   inactive: [
+    'Kīlauea isn’t erupting.',
+    'Lava fountains reached 100 m before the eruption stopped at dawn.',
+    'The eruption is paused. Episode 13 fountaining continues to be delayed.',
+    'The eruption is paused. Fissures continue to glow.',
     'Episode 12 began at dawn but stopped at noon.',
     'The pause in the eruption continues.',
     'The eruption is paused. Lava is visible deep in the vent.',
@@ -61,6 +78,10 @@ const SYNOPSES_BY_PHASE = {
     'An earthquake swarm began beneath the summit and ended by dawn.',
     'A fissure here erupted in July 1974.',
     'Historically, fissures have erupted in this area.',
+    'Most episodes of lava fountaining have continued for a day or less.',
+    'Each episode of lava fountaining has continued for several hours.',
+    'Mauna Loa last erupted in 2022, when lava fountains fed long flows.',
+    'HVO is watching for signs of a new eruption.',
     ...FORECASTS,
   ],
 };

@@ -2,15 +2,27 @@
 const CLAUSE_BOUNDARY =
   /(?:;|, and\b|\b(?:but|while|although|though|however|whereas)\b)(?! (?:then|has|have|is|are|was|ended|stopped|paused|ceased)\b)/i;
 
-const PHRASE_BOUNDARY = /(?=, | (?:and|but|with|which|that) )/i;
+/** A negation or a forecast leaves earlier phrases factual, as in "began sooner than expected". */
+const PHRASE_BOUNDARY =
+  /(?=, | (?:and|but|with|without|which|that) )|(?<=\b(?:began|started|resumed|ended))/i;
 
-const NEGATION = /\b(?:no(?! longer)|not|neither|nor|none|without|cannot|yet to)\b|n['’]t\b/i;
+const NEGATION = /\b(?:no(?! longer)|not|neither|nor|none|without|cannot|yet to)\b/i;
 
-const FORECAST_OR_GENERALIZATION =
-  /(?<!\bas )\b(?:forecast|expect|anticipat|predict|(?:un)?likely|possib|potential|probab|imminent|approaching|unclear|uncertain|typical|usual|general|historic)|\b(?:will|would|could|might|should|can|if|whether|next|once|window)\b/i;
+const FORECAST =
+  /(?<!\bas )\b(?:forecast|expect|anticipat|predict|(?:un)?likely|possib|potential|probab|imminent|approaching|unclear|uncertain)|\b(?:will|would|could|might|should|can|if|whether|next|once|window)\b/i;
+
+const GENERALIZATION_OR_HISTORY =
+  /(?<!\bas )\b(?:typical|usual|general|historic)|\b(?:tends? to|episodes|each episode|(?:erupted|active) in (?:\w+ )?\d{4})\b/i;
 
 /** Case-sensitive, to exclude the month. */
 const MODAL_MAY = /\bmay\b/;
+
+/** The main clause stays factual, as in "fountains, which could drop tephra, are 90 m high". */
+const SUBORDINATE_PHRASE =
+  /^(?:as|like|unlike|with|without|after|despite) [^,]*,|, which [^,]*,| that (?:may|might|could) [^,]*?(?= (?:has|is|began)\b)/gi;
+
+/** Introduces a later event, as in "before the eruption stopped", so it is no time reference. */
+const BEFORE_END = /\b(?:before|until)(?= (?:\S+ ){0,3}(?:end|stopp|paus|ceas)(?:ed|ing)\b)/gi;
 
 /** Dates one event by another, as in "after 9 hours of fountaining". */
 const TIME_REFERENCE =
@@ -25,12 +37,17 @@ export function splitClauses(sentence: string): string[] {
 }
 
 function isFactual(phrase: string): boolean {
-  return ![NEGATION, FORECAST_OR_GENERALIZATION, MODAL_MAY].some((pattern) => pattern.test(phrase));
+  return ![NEGATION, FORECAST, MODAL_MAY, GENERALIZATION_OR_HISTORY].some((pattern) =>
+    pattern.test(phrase),
+  );
 }
 
 /** Returns the parts of `clause` that report an observation, one per grammatical subject. */
 export function extractFactualClauses(clause: string): string[] {
-  const phrases = clause.split(PHRASE_BOUNDARY);
+  const phrases = clause
+    .replace(SUBORDINATE_PHRASE, (phrase) => (isFactual(phrase) ? phrase : ''))
+    .replace(BEFORE_END, 'and')
+    .split(PHRASE_BOUNDARY);
   const endIndex = phrases.findIndex((phrase) => !isFactual(phrase));
   return phrases
     .slice(0, endIndex === -1 ? undefined : endIndex)

@@ -1,4 +1,5 @@
 import { extractFactualClauses, splitClauses } from './extractFactualClauses';
+import { normalizeWording } from './normalizeWording';
 import { splitSentences } from './splitSentences';
 
 /** What one clause says about one kind of activity. */
@@ -16,21 +17,23 @@ function createPattern(...alternatives: string[]): RegExp {
 }
 
 /** Excludes the object of a preposition, as in "tephra from episode 5 continues to blow". */
-const AS_SUBJECT = String.raw`(?<!\b(?:of|for|from|towards?|to|by|in|between) (?:(?:the|lava|recent|high|fountaining|episode|\d+|\S+['’]s) )*)`;
+const AS_SUBJECT = String.raw`(?<!\b(?:of|for|from|towards?|to|by|in|between) (?:(?:the|an?|new|eruptive|lava|recent|high|fountaining|episode|\d+|\S+['’]s) )*)`;
 
 /** `epi\w+` also matches HVO's misspellings of "episode". */
 const EPISODE = String.raw`epi\w+ #?\d+(?=,| (?:of|at|in|from|has|is|beg\w+|\w+ed|\w+ly|continues|remains)\b)|(?:new|eruptive) episode(?! of \S*(?:flation|seism|earthq))|episode of (?:lava )?fountain\w*`;
 const FOUNTAINS = String.raw`${AS_SUBJECT}(?:${EPISODE}|fountain(?:s|ing)?)`;
 const ERUPTION = String.raw`${AS_SUBJECT}(?:eruptions?|eruptive activity)`;
 const LAVA = String.raw`(?:lava(?! fountain)|over[fl]+ow\w*|(?<!(?:gas|debris|mud) )flows?|fissures?|new vents?)`;
-const STARTS_OR_CONTINUES = String.raw`(?:began|begun|begins|(?:re)?started|commenced|resumed|continu\w+|underway|in progress|(?:is|are|remains?) (?:still )?(?:ongoing|active|occurring|starting|beginning))`;
-const ERUPTS = String.raw`(?:${STARTS_OR_CONTINUES}|erupt(?:s|ed|ing)|feed\w*|fed|produc\w+|opened|occurr\w+|reach\w*|advanc\w+|flowing|moving|overflowed|active|visible|observed|contained)`;
-const ENDS = String.raw`(?<!(?:that|which) |\bpause\b.{0,40})(?:ended|ending at|to an end|paused|stopped|ceased|halted|concluded|finished|lasted|(?:is|are|was) (?:now )?over(?! (?!by|at|and)\S)|inactive|no longer (?:erupting|active|fountaining|flowing)|(?:in|entered) a pause|on pause)`;
+const STARTS_OR_CONTINUES = String.raw`(?:began|begun|begins|(?:re)?started|commenced|resumed|returned|continu\w+|underway|in progress|(?:is|are|remains?) (?:still )?(?:ongoing|active|occurring|starting|beginning))`;
+const PROGRESSIVE_PREFIX = String.raw`(?:is|are|began|begun|started|resumed) (?:\w+ly |now |still )?`;
+const ERUPTS = String.raw`(?:${STARTS_OR_CONTINUES}|erupt(?:s|ed|ing)|feed\w*|fed|produc\w+|generat\w+|opened|occurr\w+|reach\w*|advanc\w+|flowing|moving|overflowed|active|visible|observed|contained)`;
+const UNLESS_RESUMED = String.raw`(?!.*\b(?:and|but|then) (?:has )?(?:resumed|restarted))`;
+const ENDS = String.raw`(?<!(?:that|which) (?!is)|\bpause\b[^,]{0,60})(?:ended|(?:ending|stopping|pausing) (?:\w+ly )?(?:at|around)|to an (?:\w+ )?end|paused|stopped|ceased|halted|concluded|finished|lasted|(?:is|are|was) (?:now )?over(?! (?!by|at|and)\S)|inactive|no longer (?:erupting|active|fountaining|flowing|visible)|(?:in|entered) a pause|on pause)${UNLESS_RESUMED}`;
 
 const FOUNTAINING = createPattern(
   String.raw`${FOUNTAINS}\b.*\b${STARTS_OR_CONTINUES}`,
   String.raw`${AS_SUBJECT}fountain(?:s|ing)?\b.*\b(?:reach\w*|feeding|erupting|rising|active|visible|\d+ ?(?:m|meters|ft|feet))`,
-  String.raw`(?:is|are|began|started) (?:\w+ly |now |still )?fountaining`,
+  String.raw`${PROGRESSIVE_PREFIX}fountaining`,
   String.raw`(?:producing|feeding|erupting|with) (?:\w+ ){0,2}fountains`,
 );
 
@@ -42,7 +45,9 @@ const FOUNTAINING_ONSET = createPattern(
 
 const LAVA_ACTIVITY = createPattern(
   String.raw`${AS_SUBJECT}precursory (?:\S+ ){0,2}(?:activity|erupt\w+|\w*flows?|to)`,
-  String.raw`(?:is|are|began|started|resumed) (?:\w+ly |now |still )?erupting`,
+  String.raw`${PROGRESSIVE_PREFIX}erupting`,
+  String.raw`(?:${AS_SUBJECT}new|(?:confirm|detect|observ)\w+(?: an)?) (?:eruption|eruptive activity)`,
+  String.raw`with (?:\w+ ){0,2}overflows`,
   String.raw`${ERUPTION}\b.*\b${STARTS_OR_CONTINUES}`,
   String.raw`${LAVA}\b.*\b${ERUPTS}`,
   String.raw`${ERUPTS}\b.*\b${LAVA}`,
@@ -51,7 +56,7 @@ const LAVA_ACTIVITY = createPattern(
 const LAVA_END = createPattern(String.raw`(?:precursory|${LAVA})\b.*\b${ENDS}`);
 const ERUPTION_END = createPattern(
   String.raw`(?:epi\w+|eruption|eruptive|fountain\w*|volcano|it)\b.*\b${ENDS}`,
-  'no longer erupting',
+  '(?:no longer|stopped) erupting',
   String.raw`pause\b.*\bcontinues`,
 );
 
@@ -68,15 +73,11 @@ const PRESENT_TENSE = createPattern(
 );
 
 const PRECURSORY = /precursory/i;
-
-/** Fountains of a few meters accompany overflows and are not a fountaining episode. */
-const MINOR_FOUNTAINS =
-  /\b(?:(?:low(?:-level)?|small|weak|minor|dome|spatter|precursory),? )+(?:lava )?fountain\w*/gi;
+const OVERFLOWS = /\boverflows?\b/i;
 
 /** Describes an earlier eruption or what it left behind. */
 const AFTERMATH = createPattern(
   String.raw`(?:previous|last|prior|past|earlier|most recent) (?:\w+ing )?(?:episodes?|erupt\w+)`,
-  String.raw`erupted in (?:\w+ )?\d{4}`,
   String.raw`cool\w*|residual|flows from (?:the )?(?:episode|\d{4})`,
 );
 
@@ -86,13 +87,17 @@ function classifyClause(clause: string): Pick<Observation, 'activity' | 'state'>
     return { activity: 'fountaining', state: 'ended' };
   if (LAVA_END.test(clause)) return { activity: 'lavaActive', state: 'ended' };
 
-  // HVO calls an eruption paused between episodes even while precursory lava flows.
-  const state = isPrecursory || PRESENT_TENSE.test(clause) ? 'ongoing' : 'reported';
+  const state = PRESENT_TENSE.test(clause) ? 'ongoing' : 'reported';
   const [textBeforePrecursory] = clause.split(PRECURSORY);
   if (FOUNTAINING.test(textBeforePrecursory) || FOUNTAINING_ONSET.test(clause)) {
     return { activity: 'fountaining', state };
   }
-  return LAVA_ACTIVITY.test(clause) ? { activity: 'lavaActive', state } : null;
+  if (!LAVA_ACTIVITY.test(clause)) return null;
+  // HVO calls an eruption paused between episodes even while lava overflows the vents.
+  return {
+    activity: 'lavaActive',
+    state: isPrecursory || OVERFLOWS.test(clause) ? 'ongoing' : state,
+  };
 }
 
 export function findEpisodeNumber(text: string): number | null {
@@ -101,7 +106,7 @@ export function findEpisodeNumber(text: string): number | null {
 }
 
 function parseClause(fullClause: string, sentence: string): Observation[] {
-  const observations = extractFactualClauses(fullClause.replace(MINOR_FOUNTAINS, 'lava'))
+  const observations = extractFactualClauses(fullClause)
     .filter((clause) => !AFTERMATH.test(clause))
     .flatMap((clause) => {
       const result = classifyClause(clause);
@@ -119,6 +124,6 @@ function parseClause(fullClause: string, sentence: string): Observation[] {
 /** Returns what `text` reports as fact, in order. */
 export function parseObservations(text: string): Observation[] {
   return splitSentences(text).flatMap((sentence) =>
-    splitClauses(sentence).flatMap((clause) => parseClause(clause, sentence)),
+    splitClauses(normalizeWording(sentence)).flatMap((clause) => parseClause(clause, sentence)),
   );
 }
