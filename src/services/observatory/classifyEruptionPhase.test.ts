@@ -10,6 +10,7 @@ const FORECASTS = [
 
 const SYNOPSES_BY_PHASE = {
   fountaining: [
+    'The eruption continues. Fountaining vigor has increased.',
     'Episode 12 began earlier than expected.',
     'The twelfth episode began at dawn.',
     'Without warning, lava fountaining began at dawn.',
@@ -34,6 +35,7 @@ const SYNOPSES_BY_PHASE = {
     'The rift eruption continues. Fountains reached 50 m overnight. The summit is not erupting.',
   ],
   lavaActive: [
+    'The eruption paused through the night and reactivated at dawn.',
     'Kīlauea continues to erupt at its summit.',
     'Mauna Loa has started to erupt.',
     'Kīlauea is once again erupting.',
@@ -51,6 +53,8 @@ const SYNOPSES_BY_PHASE = {
     'The lava lake remains active.',
   ],
   inactive: [
+    'Episode 12 has ended. Overflows began at 11:45 a.m. on August 22.',
+    'The eruption that began at dawn slowed, and appears to be paused.',
     'Kīlauea isn’t erupting.',
     'Lava fountains reached 100 m before the eruption stopped at dawn.',
     'The eruption is paused. Episode 13 fountaining continues to be delayed.',

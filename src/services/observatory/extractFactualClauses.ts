@@ -1,6 +1,6 @@
 /** Limits a negation or a forecast. A verb directly after it still has the preceding subject. */
 const CLAUSE_BOUNDARY =
-  /(?:;|, and\b|\b(?:but|while|although|though|however|whereas)\b)(?! (?:then|has|have|is|are|was|ended|stopped|paused|ceased)\b)/i;
+  /(?:;|, and\b|\b(?:but|while|although|though|however|whereas)\b)(?! (?:then|has|have|is|are|was|appears|ended|stopped|paused|ceased)\b)/i;
 
 /** A negation or a forecast leaves earlier phrases factual, as in "began sooner than expected". */
 const PHRASE_BOUNDARY =

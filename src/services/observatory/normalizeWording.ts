@@ -2,6 +2,7 @@
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/n['’]t\b/gi, ' not'],
   [/\b(?:once )?again /gi, ''],
+  [/\b(?:reactivated|restarted)\b/gi, 'resumed'],
   // A negated end is a continuation.
   [
     /\b(?:ha(?:s|ve) not (?:yet )?|shows? no signs? of )(?:stopp|end|ceas|paus)(?:ed|ing)\b/gi,

@@ -24,15 +24,15 @@ const EPISODE = String.raw`epi\w+ #?\d+(?=,| (?:of|at|in|from|has|is|beg\w+|\w+e
 const FOUNTAINS = String.raw`${AS_SUBJECT}(?:${EPISODE}|fountain(?:s|ing)?)`;
 const ERUPTION = String.raw`${AS_SUBJECT}(?:eruptions?|eruptive activity)`;
 const LAVA = String.raw`(?:lava(?! fountain)|over[fl]+ow\w*|(?<!(?:gas|debris|mud) )flows?|fissures?|new vents?)`;
-const STARTS_OR_CONTINUES = String.raw`(?:began|begun|begins|(?:re)?started|commenced|resumed|returned|continu\w+|underway|in progress|(?:is|are|remains?) (?:still )?(?:ongoing|active|occurring|starting|beginning))`;
+const STARTS_OR_CONTINUES = String.raw`(?:began|begun|begins|started|commenced|resumed|returned|continu\w+|underway|in progress|(?:is|are|remains?) (?:still )?(?:ongoing|active|occurring|starting|beginning))`;
 const PROGRESSIVE_PREFIX = String.raw`(?:is|are|began|begun|started|resumed) (?:\w+ly |now |still )?`;
 const ERUPTS = String.raw`(?:${STARTS_OR_CONTINUES}|erupt(?:s|ed|ing)|feed\w*|fed|produc\w+|generat\w+|opened|occurr\w+|reach\w*|advanc\w+|flowing|moving|overflowed|active|visible|observed|contained)`;
-const UNLESS_RESUMED = String.raw`(?!.*\b(?:and|but|then) (?:has )?(?:resumed|restarted))`;
+const UNLESS_RESUMED = String.raw`(?!.*\b(?:and|but|then) (?:has )?resumed)`;
 const ENDS = String.raw`(?<!(?:that|which) (?!is)|\bpause\b[^,]{0,60})(?:ended|(?:ending|stopping|pausing) (?:\w+ly )?(?:at|around)|to an (?:\w+ )?end|paused|stopped|ceased|halted|concluded|finished|lasted|(?:is|are|was) (?:now )?over(?! (?!by|at|and)\S)|inactive|no longer (?:erupting|active|fountaining|flowing|visible)|(?:in|entered) a pause|on pause)${UNLESS_RESUMED}`;
 
 const FOUNTAINING = createPattern(
   String.raw`${FOUNTAINS}\b.*\b${STARTS_OR_CONTINUES}`,
-  String.raw`${AS_SUBJECT}fountain(?:s|ing)?\b.*\b(?:reach\w*|feeding|erupting|rising|active|visible|\d+ ?(?:m|meters|ft|feet))`,
+  String.raw`${AS_SUBJECT}fountain(?:s|ing)?\b.*\b(?:reach\w*|feeding|erupting|rising|(?:in|de)creased|active|visible|\d+ ?(?:m|meters|ft|feet))`,
   String.raw`${PROGRESSIVE_PREFIX}fountaining`,
   String.raw`(?:producing|feeding|erupting|with) (?:\w+ ){0,2}fountains`,
 );
@@ -68,12 +68,12 @@ const ABSENCE = createPattern(
 const AREA = createPattern('outside', 'elsewhere', 'other', 'rift');
 
 const PRESENT_TENSE = createPattern(
-  'continues?|resumed|restarted|ha(?:s|ve) begun',
+  'continues?|resumed|ha(?:s|ve) begun',
   String.raw`(?:is|are|remains?) (?:\w+ly |now |still )?(?:\w+ing|active|underway|in progress)`,
 );
 
 const PRECURSORY = /precursory/i;
-const OVERFLOWS = /\boverflows?\b/i;
+const RECENT_OVERFLOWS = /^(?=.*\boverflow).*(?:night|yesterday|today|morning)\b/i;
 
 /** Describes an earlier eruption or what it left behind. */
 const AFTERMATH = createPattern(
@@ -96,7 +96,7 @@ function classifyClause(clause: string): Pick<Observation, 'activity' | 'state'>
   // HVO calls an eruption paused between episodes even while lava overflows the vents.
   return {
     activity: 'lavaActive',
-    state: isPrecursory || OVERFLOWS.test(clause) ? 'ongoing' : state,
+    state: isPrecursory || RECENT_OVERFLOWS.test(clause) ? 'ongoing' : state,
   };
 }
 
