@@ -71,6 +71,13 @@ it.each([
   expect(() => digitizeTiltPlot(image)).toThrow(expectedMessage);
 });
 
+it('rejects a y axis with a multiplier', () => {
+  const image = renderWavePlot();
+  fillRectangle(image, { left: 20, right: 24, top: 232, bottom: 237 });
+
+  expect(() => digitizeTiltPlot(image)).toThrow(/multiplier/);
+});
+
 it.each([
   ['another station', ['UWE Raw Data 300.0', 'UWE Raw Data 30.0']],
   ['another azimuth', ['UWD Raw Data 330.0', 'UWD Raw Data 30.0']],

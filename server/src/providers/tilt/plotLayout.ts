@@ -16,6 +16,9 @@ export const Y_LABEL_RIGHT = 72;
 /** A label's cell starts this many rows above its tick, or one fewer. */
 export const Y_LABEL_OFFSET = 6;
 
+/** Where the plotter starts "x 10^n" if the values are below 0.001 or reach 100,000 µrad. */
+export const Y_MULTIPLIER_CELL = { left: 20, top: 228, width: 10, height: 12 };
+
 export const CAPTION = { top: 262, startTimeLeft: 395, endTimeLeft: 511 };
 
 export const GLYPH_HEIGHT = 10;

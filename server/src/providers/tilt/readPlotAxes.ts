@@ -10,6 +10,7 @@ import {
   GLYPHS,
   Y_LABEL_OFFSET,
   Y_LABEL_RIGHT,
+  Y_MULTIPLIER_CELL,
 } from './plotLayout';
 import { readBitmap, type RasterImage } from './rasterImage';
 
@@ -50,6 +51,9 @@ function readLabel(image: RasterImage, top: number): number | null {
 
 /** Returns the values at the top and bottom of the frame, in µrad. */
 export function readValueAxis(image: RasterImage): { top: number; bottom: number } {
+  if (readBitmap(image, Y_MULTIPLIER_CELL).includes('#')) {
+    throw new Error('Plot y axis must have no power-of-ten multiplier');
+  }
   const labels = range(FRAME.top, FRAME.bottom + 2).flatMap((row) => {
     const value = readLabel(image, row - Y_LABEL_OFFSET);
     return value === null ? [] : [{ row, value }];
