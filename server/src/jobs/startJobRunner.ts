@@ -1,5 +1,6 @@
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import type { ServerContext } from '../createServerContext';
+import { LOG_SERIALIZERS } from '../logSerializers';
 import type { JobDefinition } from './JobDefinition';
 import { JOBS } from './jobs';
 import { runWithAdvisoryLock } from './runWithAdvisoryLock';
@@ -31,6 +32,16 @@ function createTask(context: ServerContext, job: JobDefinition, jobs: JobDefinit
   };
 }
 
+function createWorkerLogger(context: ServerContext): Logger {
+  const logger = context.logger.child({}, { serializers: LOG_SERIALIZERS });
+  return new Logger(() => (level, message, metadata) => {
+    // A failed job's message ends with the error's, which can quote a token or coordinates.
+    if (metadata?.failure) logger.error({ err: metadata.error }, message.split(' with error ')[0]);
+    else if (level === 'error') logger.error(message);
+    else logger.debug(message);
+  });
+}
+
 /** Queues every scheduled job to run now. */
 export async function enqueueScheduledJobs(runner: Runner, jobs = JOBS): Promise<void> {
   for (const { name, schedule } of jobs) {
@@ -50,9 +61,7 @@ export async function startJobRunner(context: ServerContext, jobs = JOBS): Promi
     // Only in batch mode does the worker await and retry the write that records a job's result.
     // Otherwise a lost connection during that write is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: new Logger(
-      () => (level, message) => (level === 'error' ? logger.error(message) : logger.debug(message)),
-    ),
+    logger: createWorkerLogger(context),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job, jobs)])),
     parsedCronItems: parseCronItems(cronItems),
   });

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { Runner } from 'graphile-worker';
 import { Client } from 'pg';
+import { pino } from 'pino';
 import { createTestServer, type TestServer } from '../../../dev/testing/createTestServer';
 import { closeServerContext, createServerContext } from '../createServerContext';
 import type { JobDefinition } from './JobDefinition';
@@ -12,10 +13,14 @@ const LEAP_DAY_SCHEDULE = '0 0 29 2 *';
 
 const jobEvents = new EventEmitter();
 const stopFunctions: (() => Promise<void>)[] = [];
+const logLines: string[] = [];
 let server: TestServer;
 
 async function startInstance(jobs: JobDefinition[]): Promise<Runner> {
-  const context = createServerContext(server.context.config);
+  const context = {
+    ...createServerContext(server.context.config),
+    logger: pino({ level: 'debug' }, { write: (line) => logLines.push(line) }),
+  };
   const { getRunner, stopJobs } = await superviseJobRunner(context, jobs);
   stopFunctions.push(() => stopJobs().then(() => closeServerContext(context)));
   return getRunner();
@@ -100,6 +105,21 @@ it('replaces a runner that exits', async () => {
   await Promise.all([once(jobEvents, 'restarted'), runner.stop()]);
 
   expect(job.runJob).toHaveBeenCalledTimes(2);
+});
+
+it('logs the error code of a failed job without the rejected value', async () => {
+  const job: JobDefinition = {
+    name: 'invalidQuery',
+    async runJob({ pool }) {
+      await pool.query('select $1::uuid', ['secret']);
+    },
+  };
+  const runner = await startInstance([job]);
+
+  await Promise.all([once(runner.events, 'job:complete'), runner.addJob(job.name, {})]);
+
+  expect(logLines.join('')).not.toContain('secret');
+  expect(logLines.join('')).toContain('"code":"22P02"');
 });
 
 it('releases the lock of a task that fails', async () => {
