@@ -1,8 +1,12 @@
+import { setTimeout as waitFor } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { ServerContext } from '../createServerContext';
 import { computeContentHash } from '../database/imageRepository';
 import { readDataRevision } from '../database/providerStateRepository';
+
+/** How long a request waits for PostgreSQL if there is an earlier report to serve. */
+const REFRESH_TIMEOUT_MS = 3000;
 
 export type ReportReader = (context: ServerContext) => Promise<object | null>;
 
@@ -24,7 +28,7 @@ async function encodeReport(report: object): Promise<EncodedReport> {
 
 /**
  * The returned function builds and encodes the report once per data revision. Concurrent calls
- * share one database query, and while PostgreSQL is unreachable they get the last report.
+ * share one database query, and while PostgreSQL is slow or unreachable they get the last report.
  */
 export function createReportCache(
   context: ServerContext,
@@ -46,8 +50,14 @@ export function createReportCache(
     }
   }
 
+  function startRefresh(): Promise<void> {
+    const refresh = refreshCache().finally(() => (pendingRefresh = undefined));
+    if (!cachedReport) return refresh;
+    return Promise.race([refresh, waitFor(REFRESH_TIMEOUT_MS, undefined, { ref: false })]);
+  }
+
   return async () => {
-    pendingRefresh ??= refreshCache().finally(() => (pendingRefresh = undefined));
+    pendingRefresh ??= startRefresh();
     await pendingRefresh;
     return cachedReport;
   };

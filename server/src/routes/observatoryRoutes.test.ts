@@ -1,4 +1,5 @@
 import { gunzipSync } from 'node:zlib';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { clearObservatoryData } from '../../../dev/providers/hvo/clearObservatoryData';
 import { createTestServer, type TestServer } from '../../../dev/testing/createTestServer';
@@ -31,6 +32,7 @@ beforeAll(async () => {
 });
 
 afterEach(() => {
+  jest.restoreAllMocks();
   server.providers.faults.clear();
   server.providers.hvo.imageOverrides.clear();
 });
@@ -126,6 +128,30 @@ describe('notices', () => {
         lastError: { message: expect.stringContaining('503') },
       },
     ]);
+  });
+
+  it('records a provider that times out', async () => {
+    server.providers.faults.set('/hans-public/api/volcano/getMonitored', 'timeout');
+    const shortTimeoutSignal = AbortSignal.timeout(100);
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(shortTimeoutSignal);
+
+    await fetchNoticesJob.runJob(server.context);
+
+    const { providers } = await getJson('/health');
+    expect(providers.filter(({ isHealthy }) => !isHealthy)).toMatchObject([
+      { name: 'hans:levels', lastError: { message: expect.stringContaining('timeout') } },
+    ]);
+  });
+
+  it('serves the last report while a PostgreSQL query is blocked', async () => {
+    const expectedStatus = await getStatus();
+
+    const status = await server.context.database.transaction().execute(async (transaction) => {
+      await sql`lock table provider_states`.execute(transaction);
+      return getStatus();
+    });
+
+    expect(status).toEqual(expectedStatus);
   });
 
   it('replaces a notice that HVO edits', async () => {
