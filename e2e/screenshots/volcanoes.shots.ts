@@ -16,6 +16,31 @@ function goBack(page: Page) {
   return page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 
+async function serveEruptionStatus(page: Page) {
+  const eruptionReport = createStatusReport([
+    createNotice({ published: Date.now() - 2 * DAY_MS }),
+    createNotice({ phase: 'unknown', sentence: 'Both vents glowed overnight.' }),
+    createNotice({
+      volcano: 'maunaLoa',
+      title: 'Mauna Loa activity notice',
+      alertLevel: 'warning',
+      colorCode: 'red',
+      phase: 'fountaining',
+      sentence: 'Fountains are feeding lava flows high on the Northeast Rift Zone.',
+      published: Date.now() - 12 * MINUTE_MS,
+    }),
+  ]);
+  await page.route(`${serverUrl}/status`, (route) => route.fulfill({ json: eruptionReport }));
+}
+
+defineScreenshots('volcano warning', async (page, captureScreen) => {
+  await serveEruptionStatus(page);
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Mauna Loa is at warning/ }).waitFor();
+  await page.getByRole('button', { name: /^Summit tilt: .* microradians/ }).waitFor();
+  await captureScreen('dashboard-warning');
+});
+
 defineScreenshots('volcanoes', async (page, captureScreen) => {
   await page.goto('/');
   await page
@@ -67,19 +92,7 @@ defineStateScreenshots('observatory states', async (page, captureScreen) => {
   await page.getByText('Couldn’t load the cameras').waitFor();
   await captureScreen('volcanoes-error');
 
-  const eruptionReport = createStatusReport([
-    createNotice({ published: Date.now() - 2 * DAY_MS }),
-    createNotice({ phase: 'unknown', sentence: 'Both vents glowed overnight.' }),
-    createNotice({
-      volcano: 'maunaLoa',
-      alertLevel: 'warning',
-      colorCode: 'red',
-      phase: 'fountaining',
-      sentence: 'Fountains are feeding lava flows high on the Northeast Rift Zone.',
-      published: Date.now() - 12 * MINUTE_MS,
-    }),
-  ]);
-  await page.route(`${serverUrl}/status`, (route) => route.fulfill({ json: eruptionReport }));
+  await serveEruptionStatus(page);
   await page.route(`${serverUrl}/tilt`, async (route) => {
     const report: TiltReport = await (await page.request.get(`${serverUrl}/tilt`)).json();
     const plots = report.plots.map((plot) => ({

@@ -28,8 +28,8 @@ export function DashboardScreen(): ReactElement {
         <Columns
           first={
             <>
-              <PinnedQuakes />
               <VolcanoBanners />
+              <PinnedQuakes />
               <OverviewCard />
               <SwarmBanners />
             </>

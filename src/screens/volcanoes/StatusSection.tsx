@@ -22,13 +22,17 @@ import { VOLCANOES } from '../../services/geometry/volcanoes';
 import {
   describeActivity,
   formatAlertLevel,
+  isErupting,
   selectFeaturedVolcanoes,
 } from '../../services/observatory/describeVolcanoStatus';
 import { VOLCANO_PROFILES } from '../../services/observatory/volcanoProfiles';
 import type { NoticeSummary, StatusReport, VolcanoStatus } from '../../types/observatory';
 
 function getSubtitle(status: VolcanoStatus): string {
-  return describeActivity(status) ?? VOLCANO_PROFILES[status.volcano].tagline;
+  const { tagline, eruptionNote } = VOLCANO_PROFILES[status.volcano];
+  const isQuiet = status.alertLevel === 'normal' && !isErupting(status);
+  if (isQuiet && eruptionNote) return `Quiet · ${eruptionNote}`;
+  return describeActivity(status) ?? tagline;
 }
 
 function getAccessibilityLabel(status: VolcanoStatus): string {

@@ -36,6 +36,10 @@ export function describeActivity({ activity, alertLevel }: VolcanoStatus): strin
   return activity || alertLevel === 'normal' ? 'Not erupting' : null;
 }
 
+export function isErupting({ activity }: VolcanoStatus): boolean {
+  return activity !== null && activity.phase !== 'inactive';
+}
+
 function getSeverity({ alertLevel }: VolcanoStatus): number {
   return ALERT_LEVELS.indexOf(alertLevel ?? 'unassigned');
 }
@@ -46,7 +50,7 @@ export function selectFeaturedVolcanoes(statuses: VolcanoStatus[]): VolcanoStatu
     (status) =>
       status.volcano === 'kilauea' ||
       getSeverity(status) > ALERT_LEVELS.indexOf('normal') ||
-      (status.activity !== null && status.activity.phase !== 'inactive'),
+      isErupting(status),
   );
   return sort(featuredStatuses, (status) => -getSeverity(status));
 }

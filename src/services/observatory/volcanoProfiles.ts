@@ -5,6 +5,8 @@ interface VolcanoProfile {
   /** States nothing that a new eruption would make false, nor does `description`. */
   tagline: string;
   description: string;
+  /** A later eruption may precede an app update, so this calls no eruption the last. */
+  eruptionNote?: string;
   viewport: BoundingBox;
 }
 
@@ -19,18 +21,21 @@ export const VOLCANO_PROFILES: Record<VolcanoId, VolcanoProfile> = {
     tagline: 'Earth’s largest active volcano',
     description:
       'Mauna Loa, the “long mountain,” covers half of the island and is the largest active volcano on Earth. Its eruptions usually open at the summit and can then move into a rift zone, as in 1984 and 2022. On its steep western side, lava can reach the coast within hours.',
+    eruptionNote: 'erupted in 2022',
     viewport: { minLat: 19.15, maxLat: 19.68, minLon: -156, maxLon: -155.2 },
   },
   hualalai: {
     tagline: 'Above Kailua-Kona',
     description:
       'Hualālai rises directly behind Kailua-Kona and is the island’s third most active volcano, erupting two or three times in a thousand years. Its flows of 1800 and 1801 reached the sea, and Kona’s airport stands on one of them.',
+    eruptionNote: 'erupted in 1801',
     viewport: { minLat: 19.52, maxLat: 19.9, minLon: -156.15, maxLon: -155.65 },
   },
   maunaKea: {
     tagline: 'The highest in Hawaiʻi',
     description:
       'Mauna Kea is the highest mountain in Hawaiʻi, and its summit is sacred to Native Hawaiians. It has outlived its shield-building stage and erupts only rarely, building cinder cones like those of about 4,600 years ago. Geologists do not consider it extinct.',
+    eruptionNote: 'dormant',
     viewport: { minLat: 19.62, maxLat: 20.08, minLon: -155.8, maxLon: -155.05 },
   },
   kamaehuakanaloa: {
