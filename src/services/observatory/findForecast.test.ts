@@ -22,3 +22,7 @@ it.each([
 ])('extracts the window of "%s"', (sentence, expectedWindow) => {
   expect(findForecastWindow(sentence)).toBe(expectedWindow);
 });
+
+it('finds no window in a negated forecast', () => {
+  expect(findForecastWindow('Episode 13 is not expected today.')).toBeNull();
+});

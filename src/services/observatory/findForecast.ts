@@ -2,9 +2,9 @@ import { splitSentences } from './splitSentences';
 
 const ERUPTIVE_SUBJECT = /\b(?:episode|eruption|fountain)/i;
 
-/** Captures from the first date after a forecasting word to the end of the sentence. */
+/** Captures from the first date after an affirmative forecast to the end of the sentence. */
 const FORECAST_WINDOW =
-  /(?<!\bas )\b(?:forecast|likely|expected|anticipated).*?\b((?:between |in the |within the )?(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d|(?:later )?today|tonight|tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:coming|next|(?:with)?in \d\S*)(?: \S+)? (?:hours|days|weeks?)).*?)\.?$/i;
+  /(?<!\bas |\b(?:can)?not (?:\w+ ){0,2})\b(?:forecast|likely|expected|anticipated).*?\b((?:between |in the |within the )?(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d|(?:later )?today|tonight|tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:coming|next|(?:with)?in \d\S*)(?: \S+)? (?:hours|days|weeks?)).*?)\.?$/i;
 
 /** Returns HVO's own words for the dates in `sentence`. Example: `between May 2 and 6`. */
 export function findForecastWindow(sentence: string): string | null {
