@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../styles/tokens';
 import { FONT_FAMILIES, TEXT_PRESETS } from '../../styles/typography';
@@ -24,6 +25,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { name: themeName, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const colorStyle = {
     color: colors.text,

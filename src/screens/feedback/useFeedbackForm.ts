@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { atom, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { createZodResolver } from '../../hooks/createZodResolver';
 import { useServices } from '../../hooks/DependencyContext';
 import { enqueueFeedback } from '../../services/feedback/feedbackQueue';
 import { feedbackDraftSchema } from '../../services/feedback/feedbackSchemas';
@@ -21,7 +21,7 @@ export function useFeedbackForm(): FeedbackForm {
   const services = useServices();
   const store = useStore();
   const { control, formState, getValues, handleSubmit, reset, setError } = useForm<FeedbackDraft>({
-    resolver: zodResolver(feedbackDraftSchema),
+    resolver: createZodResolver(feedbackDraftSchema),
     defaultValues: store.get(draftAtom),
   });
 

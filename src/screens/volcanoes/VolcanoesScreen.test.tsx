@@ -93,6 +93,12 @@ describe('Status', () => {
     ).toBeVisible();
   });
 
+  it('dates a quiet volcano’s past eruption', async () => {
+    await renderApp(services, 'volcanoes');
+
+    expect(await screen.findByText('Quiet · erupted in 2022')).toBeVisible();
+  });
+
   it('dates a phase that the latest notice does not state', async () => {
     const published = Date.parse('2026-03-04T09:00-10:00');
     serveReports(services, {
