@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 // The preset's window is 750 x 1334 dp, which selects the large screen layouts.
@@ -34,6 +35,9 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// userEvent advances timers outside act(), where React would not render a query's update.
+notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver));
 
 // @react-navigation/stack reads InteractionManager, whose deprecation notice would print per file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
