@@ -29,7 +29,7 @@ const SECTIONS: LegalSection[] = [
   {
     heading: 'Feedback',
     paragraphs: [
-      'Our server keeps each message with its category and the time it arrived. It isn’t linked to you or your device, so leave out anything personal.',
+      'Our server keeps each message with its category and the time it arrived. It isn’t linked to you or your device, unless you write your contact details in it.',
     ],
   },
   {
