@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { createSceneFrame } from '../../../dev/factories/createSceneFrame';
 import { createSceneRenderer } from '../../services/scene/rendering/createSceneRenderer';
 import { GlSceneCanvas } from './GlSceneCanvas';
@@ -23,12 +23,13 @@ function Canvas({ frame = FRAME, isActive = true }) {
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
 /** Gives the view a context and returns its renderer, with the initial draws cleared. */
-function createContext() {
+function createContext(gl = { flushEXP: jest.fn() }) {
   const renderer = { drawFrame: jest.fn(), dispose: jest.fn() };
   createSceneRenderer.mockReturnValueOnce(renderer);
-  fireEvent(screen.root, 'contextCreate', {});
+  fireEvent(screen.root, 'contextCreate', gl);
   advanceTime(1000);
   renderer.drawFrame.mockClear();
+  gl.flushEXP.mockClear();
   return renderer;
 }
 
@@ -42,6 +43,15 @@ it('draws once when the frame changes', () => {
   screen.rerender(<Canvas frame={frame} />);
 
   expect(renderer.drawFrame.mock.calls).toEqual([[frame, expect.any(Number)]]);
+});
+
+it('waits for the previous frame only on Android', () => {
+  const gl = { flushEXP: jest.fn() };
+  createContext(gl);
+
+  screen.rerender(<Canvas frame={createSceneFrame()} />);
+
+  expect(gl.flushEXP).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 it('draws nothing while the frame is unchanged', () => {

@@ -1,7 +1,14 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
-import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import {
   createSceneRenderer,
   type SceneRenderer,
@@ -19,10 +26,18 @@ export function GlSceneCanvas({ frame, isActive }: SceneCanvasProps): ReactEleme
   const { showBoundary } = useErrorBoundary();
   const [renderer, setRenderer] = useState<SceneRenderer | null>(null);
   const { width, height } = frame.viewport;
-  const drawFrame = useEffectEvent(() => renderer?.drawFrame(frame, PixelRatio.get()));
+  const glRef = useRef<ExpoWebGLRenderingContext>(null);
+
+  const drawFrame = useEffectEvent(() => {
+    // expo-gl's queue is unbounded, so a GPU slower than the JavaScript thread would lag ever more.
+    // flushEXP waits for the previous frame. On iOS it would block for as long as the app is inactive.
+    if (Platform.OS === 'android') glRef.current?.flushEXP();
+    renderer?.drawFrame(frame, PixelRatio.get());
+  });
 
   // Android calls this again with a new context after the view loses its surface.
   function handleContextCreate(gl: ExpoWebGLRenderingContext): void {
+    glRef.current = gl;
     try {
       setRenderer(createSceneRenderer(gl, SCENE_PALETTE));
     } catch (error) {
@@ -56,6 +71,8 @@ export function GlSceneCanvas({ frame, isActive }: SceneCanvasProps): ReactEleme
   return (
     <GLView
       collapsable={false}
+      // The shaders antialias, so the four samples per pixel that iOS defaults to only cost memory.
+      msaaSamples={0}
       onContextCreate={handleContextCreate}
       style={StyleSheet.absoluteFill}
     />

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createQuake } from '../../../dev/factories/createQuake';
 import { fakeComponents } from '../../../dev/testing/fakeComponents';
@@ -27,6 +28,13 @@ function incrementSlider(name) {
   fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
+}
+
+async function changeAppState(appState) {
+  AppState.currentState = appState;
+  const changeCalls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  await act(async () => changeCalls.forEach(([, listener]) => listener(appState)));
+  await advanceScene();
 }
 
 beforeEach(() => useReducedMotion.mockReturnValue(false));
@@ -61,6 +69,18 @@ describe('Spin View', () => {
     await renderView('spin');
 
     expect(await measureDegreesPerSecond()).toBe(0);
+  });
+
+  it('stops while the app is inactive, when expo-gl only queues frames', async () => {
+    AppState.addEventListener.mockClear();
+    await renderView('spin');
+    const initialState = AppState.currentState;
+
+    await changeAppState('inactive');
+    const degreesPerSecond = await measureDegreesPerSecond();
+    await changeAppState(initialState);
+
+    expect(degreesPerSecond).toBe(0);
   });
 
   it('stops while another screen covers it', async () => {
