@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createQuake } from '../../../dev/factories/createQuake';
 import { grantLifetimeAccess } from '../../../dev/testing/paidAccess';
 import { renderApp, restartApp } from '../../../dev/testing/renderApp';
@@ -109,6 +110,25 @@ describe('on a large screen', () => {
 
     expect(screen.getByLabelText('Pane divider')).toHaveAccessibilityValue({
       text: 'Left pane 55%',
+    });
+  });
+
+  it('gives the divider the role that VoiceOver can adjust', async () => {
+    await openPanes();
+
+    expect(screen.getByLabelText('Pane divider')).toHaveProp('accessibilityRole', 'adjustable');
+  });
+
+  it('moves only the divider until a drag ends', async () => {
+    await openPanes();
+
+    // fireGestureHandler would also end the gesture.
+    await act(async () =>
+      getByGestureTestId('divider-drag').handlers.onUpdate({ translationX: 20 }),
+    );
+
+    expect(screen.getByLabelText('Pane divider')).toHaveAccessibilityValue({
+      text: 'Left pane 50%',
     });
   });
 

@@ -17,6 +17,7 @@ const PANE_GAP = SPACING.lg;
 /** The divider's touch target overlaps each pane by this much. */
 const DIVIDER_OVERLAP = (MIN_TOUCH_TARGET - PANE_GAP) / 2;
 const GRIP_SIZE = { length: 48, thickness: 5 };
+const GUIDE_THICKNESS = 2;
 const ACCESSIBILITY_RATIO_STEP = 0.05;
 
 interface SplitViewProps {
@@ -28,7 +29,10 @@ interface SplitViewProps {
   onCommitRatio: (splitRatio: number) => Promise<unknown>;
 }
 
-/** Two panes and their divider. Rotating and maximizing change only styles, so nothing remounts. */
+/**
+ * Two panes and their divider. Rotating and maximizing change only styles, so nothing remounts. The
+ * panes resize when a drag ends, because each resize reallocates GL buffers and rebuilds the plots.
+ */
 export function SplitView({
   first,
   second,
@@ -44,7 +48,8 @@ export function SplitView({
   const isStacked = windowSize.height > windowSize.width;
   const totalLength = (size ?? windowSize)[isStacked ? 'height' : 'width'] - PANE_GAP;
   const committedRatio = clampSplitRatio(splitRatio, totalLength);
-  const ratio = draggedRatio ?? committedRatio;
+  const dragOffset = ((draggedRatio ?? committedRatio) - committedRatio) * totalLength;
+  const transform = [isStacked ? { translateY: dragOffset } : { translateX: dragOffset }];
 
   function computeDraggedRatio(event: PanGestureHandlerEventPayload): number {
     const translation = isStacked ? event.translationY : event.translationX;
@@ -69,7 +74,7 @@ export function SplitView({
     <View onLayout={handleLayout} style={isStacked ? styles.column : styles.row}>
       <HideableView
         isHidden={maximizedPaneId === 'second'}
-        style={{ flex: maximizedPaneId ? 1 : ratio }}
+        style={{ flex: maximizedPaneId ? 1 : committedRatio }}
       >
         {first}
       </HideableView>
@@ -77,13 +82,26 @@ export function SplitView({
         <GestureDetector gesture={dragGesture}>
           <View
             accessible
-            role="slider"
+            // On iOS, role="slider" does not set the trait that VoiceOver needs to adjust it.
+            accessibilityRole="adjustable"
             aria-label="Pane divider"
-            aria-valuetext={`${isStacked ? 'Top' : 'Left'} pane ${Math.round(ratio * 100)}%`}
+            aria-valuetext={`${isStacked ? 'Top' : 'Left'} pane ${Math.round(committedRatio * 100)}%`}
             accessibilityActions={ADJUST_ACTIONS}
             onAccessibilityAction={adjustRatio}
-            style={[styles.divider, isStacked ? styles.horizontalDivider : styles.verticalDivider]}
+            style={[
+              styles.divider,
+              isStacked ? styles.horizontalDivider : styles.verticalDivider,
+              { transform },
+            ]}
           >
+            {draggedRatio !== null && (
+              <View
+                style={[
+                  isStacked ? styles.horizontalGuide : styles.verticalGuide,
+                  { backgroundColor: colors.accent },
+                ]}
+              />
+            )}
             <View
               style={[
                 isStacked ? styles.horizontalGrip : styles.verticalGrip,
@@ -95,7 +113,7 @@ export function SplitView({
       )}
       <HideableView
         isHidden={maximizedPaneId === 'first'}
-        style={{ flex: maximizedPaneId ? 1 : 1 - ratio }}
+        style={{ flex: maximizedPaneId ? 1 : 1 - committedRatio }}
       >
         {second}
       </HideableView>
@@ -109,6 +127,8 @@ const styles = StyleSheet.create({
   divider: { zIndex: 1, alignItems: 'center', justifyContent: 'center' },
   verticalDivider: { width: MIN_TOUCH_TARGET, marginHorizontal: -DIVIDER_OVERLAP },
   horizontalDivider: { height: MIN_TOUCH_TARGET, marginVertical: -DIVIDER_OVERLAP },
+  verticalGuide: { position: 'absolute', width: GUIDE_THICKNESS, height: '100%' },
+  horizontalGuide: { position: 'absolute', width: '100%', height: GUIDE_THICKNESS },
   verticalGrip: { width: GRIP_SIZE.thickness, height: GRIP_SIZE.length, borderRadius: RADII.pill },
   horizontalGrip: {
     width: GRIP_SIZE.length,
