@@ -98,6 +98,14 @@ it('moves an end of the line by a screen reader action', async () => {
   });
 });
 
+it('opens the coordinates of an end on a VoiceOver double tap', async () => {
+  await openCrossSection();
+
+  fireEvent(screen.getByRole('button', { name: 'Line start' }), 'accessibilityTap');
+
+  expect(await screen.findByLabelText('A latitude')).toBeOnTheScreen();
+});
+
 describe('saving a line', () => {
   async function enterName(name) {
     await pressButton('Save this line');

@@ -57,9 +57,13 @@ export function EndpointHandle({
     });
   }
 
+  function openLineForm(): void {
+    navigation.navigate('SectionLine');
+  }
+
   function runAction({ nativeEvent }: AccessibilityActionEvent): void {
     const moveAction = MOVE_ACTIONS.find((action) => action.name === nativeEvent.actionName);
-    if (!moveAction) return navigation.navigate('SectionLine');
+    if (!moveAction) return openLineForm();
     const step = ACTION_STEP_KM * projection.dpPerKm;
     translateEndpoint({ x: moveAction.direction.x * step, y: moveAction.direction.y * step });
     onMoveEnd();
@@ -83,6 +87,8 @@ export function EndpointHandle({
         aria-valuetext={`${formatCoordinates(coordinates)}, near ${findNearestLandmark(coordinates).name}`}
         accessibilityActions={HANDLE_ACTIONS}
         onAccessibilityAction={runAction}
+        // A VoiceOver double tap sends this event instead of the activate action.
+        onAccessibilityTap={openLineForm}
         style={[styles.target, { left: center.x, top: center.y }]}
       >
         <View style={[styles.disc, { backgroundColor: colors.accent }]}>

@@ -53,6 +53,10 @@ export const SectionPlot = memo(function SectionPlot({
   const width = left + layout.size.width + right;
   const height = top + layout.size.height + bottom;
 
+  function selectStrongestQuake(): void {
+    selectQuake(getStrongestQuake(section));
+  }
+
   const tapGesture = Gesture.Tap()
     .withTestId('section-tap')
     .runOnJS(true)
@@ -71,7 +75,8 @@ export const SectionPlot = memo(function SectionPlot({
           role="img"
           aria-label={describeSection(section, units)}
           accessibilityActions={PLOT_ACTIONS}
-          onAccessibilityAction={() => selectQuake(getStrongestQuake(section))}
+          onAccessibilityAction={selectStrongestQuake}
+          onAccessibilityTap={selectStrongestQuake}
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.layers}>
