@@ -2,17 +2,20 @@ import type { PointStates, QuakeColumns } from '../../types/scene';
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geometry/greatCircle';
 
 export const VOXEL_WIDTH_KM = 2;
+/** `binIntoVoxels` uses the whole kilometers of a depth as its layer. */
 export const VOXEL_DEPTH_KM = 1;
 
 const ROWS_PER_DEGREE = KM_PER_DEGREE / VOXEL_WIDTH_KM;
-/** Exceeds the number of voxels around the equator. */
-const GRID_SIZE = 2 ** 15;
-/** Makes every grid index positive, so that `| 0` rounds down without a function call. */
-const GRID_OFFSET = GRID_SIZE / 2;
+// These offsets make every grid index positive, so that `| 0` rounds down without a function call.
+const EQUATOR_ROW = Math.ceil(90 * ROWS_PER_DEGREE) + 1;
+/** Applies to columns and layers. A column fits in 15 bits. */
+const GRID_OFFSET = 2 ** 14;
+/** Skips the adjacent slots that a cell's layers occupy. An odd stride reaches every slot. */
+const PROBE_STRIDE = 257;
 
 function getColumnsPerDegree(row: number): number {
   'worklet';
-  return ROWS_PER_DEGREE * Math.cos(((row - GRID_OFFSET) / ROWS_PER_DEGREE) * RADIANS_PER_DEGREE);
+  return ROWS_PER_DEGREE * Math.cos(((row - EQUATOR_ROW) / ROWS_PER_DEGREE) * RADIANS_PER_DEGREE);
 }
 
 /**
@@ -28,10 +31,14 @@ export function binIntoVoxels(
   'worklet';
   const stepCount = cumulativeCounts.length;
   const strongestIndexes = new Uint32Array(quakeIndexes.length);
-  const quakeCounts = new Float32Array(quakeIndexes.length);
+  const quakeCounts = new Int32Array(quakeIndexes.length).fill(1);
   const startSteps = new Float32Array(quakeIndexes.length);
   const endSteps = new Float32Array(quakeIndexes.length).fill(stepCount);
-  const columnsPerDegreeByRow = new Float64Array(GRID_SIZE);
+  const columnsPerDegreeByRow = new Float64Array(2 * EQUATOR_ROW);
+  // An interpreter reads a local faster than a module constant.
+  const rowsPerDegree = ROWS_PER_DEGREE;
+  const equatorRow = EQUATOR_ROW;
+  const gridOffset = GRID_OFFSET;
 
   // A hash table with linear probing, from voxel to latest point. Without a JIT compiler, a Map
   // takes most of the running time. It is at most half full, and cell 0 marks an empty slot.
@@ -46,23 +53,24 @@ export function binIntoVoxels(
     const firstPointIndex = pointCount;
     for (const end = cumulativeCounts[timeStep]; position < end; position++) {
       const quakeIndex = quakeIndexes[position];
-      const row = (lats[quakeIndex] * ROWS_PER_DEGREE + GRID_OFFSET) | 0;
+      const row = (lats[quakeIndex] * rowsPerDegree + equatorRow) | 0;
       const columnsPerDegree = (columnsPerDegreeByRow[row] ||= getColumnsPerDegree(row));
-      const column = (lons[quakeIndex] * columnsPerDegree + GRID_OFFSET) | 0;
-      const layer = (depthsKm[quakeIndex] / VOXEL_DEPTH_KM + GRID_OFFSET) | 0;
-      const cell = row * GRID_SIZE + column;
+      const column = (lons[quakeIndex] * columnsPerDegree + gridOffset) | 0;
+      const layer = (depthsKm[quakeIndex] + gridOffset) | 0;
+      const cell = (row << 15) | column;
 
-      let slot = ((row * 30_011) ^ (column * 19_373) ^ (layer * 8191)) & slotMask;
-      while ((slotCells[slot] !== cell || slotLayers[slot] !== layer) && slotCells[slot] !== 0) {
-        slot = (slot + 1) & slotMask;
+      let slot = (row * 30_011 + column * 19_373 + layer) & slotMask;
+      let slotCell = slotCells[slot];
+      while (slotCell !== 0 && (slotCell !== cell || slotLayers[slot] !== layer)) {
+        slot = (slot + PROBE_STRIDE) & slotMask;
+        slotCell = slotCells[slot];
       }
 
-      if (slotCells[slot] === 0) {
+      if (slotCell === 0) {
         slotCells[slot] = cell;
         slotLayers[slot] = layer;
         slotPointIndexes[slot] = pointCount;
-        strongestIndexes[pointCount] = quakeIndex;
-        quakeCounts[pointCount++] = 1;
+        strongestIndexes[pointCount++] = quakeIndex;
         continue;
       }
       const latestIndex = slotPointIndexes[slot];
@@ -82,7 +90,7 @@ export function binIntoVoxels(
 
   return {
     quakeIndexes: strongestIndexes.slice(0, pointCount),
-    quakeCounts: quakeCounts.slice(0, pointCount),
+    quakeCounts: new Float32Array(quakeCounts.subarray(0, pointCount)),
     startSteps: startSteps.slice(0, pointCount),
     endSteps: endSteps.slice(0, pointCount),
   };

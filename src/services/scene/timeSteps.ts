@@ -5,7 +5,6 @@ import { clampNumber } from '../geometry/clampNumber';
 export const LAST_TIME_STEP = 300;
 
 export function getStepTime(timeStep: number, timeWindow: TimeWindow): number {
-  'worklet';
   return timeWindow.start + (timeWindow.end - timeWindow.start) * (timeStep / LAST_TIME_STEP);
 }
 
@@ -17,16 +16,18 @@ export function getNearestTimeStep(time: number, { start, end }: TimeWindow): nu
 export function countByTimeStep(
   times: Float64Array,
   quakeIndexes: Uint32Array,
-  timeWindow: TimeWindow,
+  { start, end }: TimeWindow,
 ): Uint32Array {
   'worklet';
   const cumulativeCounts = new Uint32Array(LAST_TIME_STEP + 1);
   const totalCount = quakeIndexes.length;
   // A jump search, whose best stride is the square root of the mean count per step.
   const stride = Math.ceil(Math.sqrt(totalCount / LAST_TIME_STEP));
+  const durationMs = end - start;
   let count = 0;
   for (let timeStep = 0; timeStep <= LAST_TIME_STEP; timeStep++) {
-    const stepTime = getStepTime(timeStep, timeWindow);
+    // `getStepTime`, inlined.
+    const stepTime = start + durationMs * (timeStep / LAST_TIME_STEP);
     while (count + stride < totalCount && times[quakeIndexes[count + stride]] <= stepTime) {
       count += stride;
     }

@@ -11,6 +11,9 @@ import { projectQuakes, type ProjectedQuakes } from './projectQuakes';
 import { traceGeology, type GeologyPaths } from './traceGeology';
 import { traceEpicenters, traceHypocenters } from './traceQuakes';
 
+/** A section of up to this many dots is built in one slice, so it needs no loading state. */
+const MAX_SINGLE_SLICE_DOT_COUNT = 500;
+
 /** Everything that one plot draws, so that it stays consistent while the next one is built. */
 export interface Section {
   /** The catalog that the dots index. */
@@ -31,10 +34,14 @@ export function* buildSection(
 ): SlicedTask<Section> {
   const { catalog } = selection;
   const layout = createSectionLayout(line, plotSize);
-  const structures = intersectStructures(layout.projection, line.widthKm);
   const quakes = yield* projectQuakes(selection, layout);
+  const isDense = quakes.hypocenters.occupiedCount > MAX_SINGLE_SLICE_DOT_COUNT;
+  if (isDense) yield;
   const dots = yield* listDots(quakes.hypocenters, catalog, layout);
+  if (isDense) yield;
   const hypocenterLayers = yield* traceHypocenters(dots, catalog.magnitudes, plotSize);
+  if (isDense) yield;
+  const structures = intersectStructures(layout.projection, line.widthKm);
   return {
     catalog,
     layout,

@@ -6,7 +6,7 @@ import { computeCellSide } from '../charts/createDotGrid';
 import { processInSlices } from '../scheduling/slicedTasks';
 import type { SectionLayout } from './createSectionLayout';
 
-const SLICE_CELL_COUNT = 3000;
+const SLICE_CELL_COUNT = 2000;
 
 /** Square cells that cover a plot, in row-major order. */
 export interface HypocenterGrid {

@@ -1,8 +1,13 @@
 import type { QuakeSelection } from '../../types/catalog';
 import type { SlicedTask } from '../../types/slicedTask';
+import { computeBoundingBox } from '../geometry/boundingBox';
 import { processInSlices } from '../scheduling/slicedTasks';
+import { getSwathCorners } from './createLineProjection';
 import type { SectionLayout } from './createSectionLayout';
 import { createHypocenterGrid, type HypocenterGrid } from './hypocenterGrid';
+
+/** Keeps a quake on the swath's edge inside its bounding box despite rounding. */
+const BBOX_MARGIN_DEGREES = 1e-9;
 
 export interface ProjectedQuakes {
   hypocenters: HypocenterGrid;
@@ -28,6 +33,8 @@ function projectSlice(
   const { alongPerLat, alongPerLon, acrossPerLat, acrossPerLon } = projection.coefficients;
   const { epicenterCounts, hypocenters } = result;
   const { cellSide, columnCount, quakeCounts, strongestIndexes, occupiedCells } = hypocenters;
+  const swathCorners = getSwathCorners(projection, widthKm);
+  const { minLat, maxLat, minLon, maxLon } = computeBoundingBox(swathCorners, BBOX_MARGIN_DEGREES);
   const lineAcrossKm = startLat * acrossPerLat + startLon * acrossPerLon;
   const minAcrossKm = lineAcrossKm - widthKm / 2;
   const maxAcrossKm = lineAcrossKm + widthKm / 2;
@@ -40,8 +47,11 @@ function projectSlice(
 
   for (let position = start; position < end; position++) {
     const quakeIndex = quakeIndexes[position];
-    const lat = lats[quakeIndex];
+    // The bounding box rejects most quakes outside the swath without any arithmetic.
     const lon = lons[quakeIndex];
+    if (lon < minLon || lon > maxLon) continue;
+    const lat = lats[quakeIndex];
+    if (lat < minLat || lat > maxLat) continue;
     const acrossKm = lat * acrossPerLat + lon * acrossPerLon;
     if (acrossKm < minAcrossKm || acrossKm > maxAcrossKm) continue;
     const x = lat * xPerLat + lon * xPerLon - startX;

@@ -1,4 +1,4 @@
-import { quantile, range } from 'd3-array';
+import { quantileSorted, range } from 'd3-array';
 import { scaleLog } from 'd3-scale';
 import type { Size } from '../../types/geometry';
 import type { DensityLayer, SectionDot } from '../../types/section';
@@ -10,7 +10,7 @@ import { processInSlices } from '../scheduling/slicedTasks';
 import type { SectionLayout } from './createSectionLayout';
 
 const LAYER_COUNT = 6;
-const SLICE_DOT_COUNT = 1000;
+const SLICE_DOT_COUNT = 500;
 
 /** A dot's radius is its base radius at this magnitude, and grows by the ratio per unit. */
 const BASE_MAGNITUDE = 2;
@@ -52,7 +52,9 @@ export function* traceHypocenters(
   plotSize: Size,
 ): SlicedTask<DensityLayer[]> {
   if (dots.length === 0) return [];
-  const opaqueCount = quantile(dots, OPAQUE_COUNT_QUANTILE, (dot) => dot.quakeCount) ?? 1;
+  // A typed array sorts in native code, which is faster than d3's interpreted selection.
+  const sortedCounts = new Uint32Array(dots.map((dot) => dot.quakeCount)).sort();
+  const opaqueCount = quantileSorted([...sortedCounts], OPAQUE_COUNT_QUANTILE) ?? 1;
   const baseRadius = getBaseRadius(dots.length) * getRadiusScale(plotSize.width * plotSize.height);
   const layers = createLayers(getMinDotOpacity(dots.length));
 
