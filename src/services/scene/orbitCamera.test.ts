@@ -44,7 +44,7 @@ it('stays upright and level after any sequence of drags', () => {
 
 it('turns the globe by the arc under the finger', () => {
   // The surface is 5 radii from the camera, so one radius spans 200 dp and 20 dp is 0.1 rad.
-  const camera = { ...GLOBE_SPACE.openingCamera, distance: 6 };
+  const camera = { ...GLOBE_SPACE.openingCamera, elevationDegrees: 0, distance: 6 };
 
   const rotation = convertDragToRotation({ x: 20, y: 20 }, camera, GLOBE_SPACE, FOCAL_LENGTH);
 
@@ -52,6 +52,14 @@ it('turns the globe by the arc under the finger', () => {
     azimuthDegrees: expect.closeTo(-5.73),
     elevationDegrees: expect.closeTo(5.73),
   });
+});
+
+it('turns the globe twice as far at 60° N, where a parallel is half as long', () => {
+  const camera = { ...GLOBE_SPACE.openingCamera, elevationDegrees: 60, distance: 6 };
+
+  const rotation = convertDragToRotation({ x: 20, y: 0 }, camera, GLOBE_SPACE, FOCAL_LENGTH);
+
+  expect(rotation.azimuthDegrees).toBeCloseTo(-11.46);
 });
 
 it.each([

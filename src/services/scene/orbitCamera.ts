@@ -9,6 +9,8 @@ import { RADIANS_PER_DEGREE } from '../geometry/greatCircle';
 export const MAX_ELEVATION_DEGREES = 85;
 
 const ISLAND_DEGREES_PER_DP = 0.35;
+/** Limits the globe's rotation per dp beyond about 70° of latitude. */
+const MIN_PARALLEL_RADIUS = 0.35;
 
 interface CameraAxes {
   right: Vector;
@@ -50,7 +52,11 @@ export function convertDragToRotation(
     };
   }
   const degreesPerDp = (camera.distance - 1) / focalLength / RADIANS_PER_DEGREE;
-  return { azimuthDegrees: -drag.x * degreesPerDp, elevationDegrees: drag.y * degreesPerDp };
+  const parallelRadius = Math.cos(camera.elevationDegrees * RADIANS_PER_DEGREE);
+  return {
+    azimuthDegrees: (-drag.x * degreesPerDp) / Math.max(parallelRadius, MIN_PARALLEL_RADIUS),
+    elevationDegrees: drag.y * degreesPerDp,
+  };
 }
 
 export function rotateCamera(camera: OrbitCamera, rotation: Rotation): OrbitCamera {
