@@ -3,6 +3,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { useAutoRotation } from '../../hooks/scene/useAutoRotation';
 import { animateCamera, useCameraValues } from '../../hooks/scene/useCameraValues';
 import { useQuakePicking } from '../../hooks/scene/useQuakePicking';
+import type { SceneSelection } from '../../hooks/scene/useSceneSelection';
 import { useIsPreview } from '../../hooks/useIsPreview';
 import { useSettings } from '../../hooks/useSettings';
 import { fitViewport } from '../../services/scene/fitViewport';
@@ -11,7 +12,7 @@ import type { SceneAppearance, SceneQuakes, SceneSpace } from '../../types/scene
 import { SceneGestureArea } from './SceneGestureArea';
 import { SceneImage } from './SceneImage';
 import { SceneOverlay } from './SceneOverlay';
-import { SceneTooltip } from './SceneTooltip';
+import { TooltipPositioner } from './TooltipPositioner';
 
 /** The part of the notes and Reset View row that the opening view stays clear of. */
 const FOOTER_HEIGHT = 28;
@@ -29,6 +30,8 @@ interface InteractiveSceneProps extends SceneContent {
   size: Size;
   /** The edges that other views cover. */
   insets: EdgeInsets;
+  selection: SceneSelection;
+  tooltip: ReactElement | null;
 }
 
 export function InteractiveScene({
@@ -38,6 +41,8 @@ export function InteractiveScene({
   spinDegreesPerSecond = 0,
   size,
   insets,
+  selection,
+  tooltip,
 }: InteractiveSceneProps): ReactElement {
   const { units } = useSettings();
   const isPreview = useIsPreview();
@@ -56,11 +61,8 @@ export function InteractiveScene({
     }),
     [space, units, appearance, quakes, size, top, bottom, left, right],
   );
-  const { highlightedQuake, groupCount, selectQuakeAt } = useQuakePicking(
-    baseFrame,
-    quakes,
-    cameraValues,
-  );
+  const selectQuakeAt = useQuakePicking(baseFrame, quakes, cameraValues, selection);
+  const { highlightedQuake } = selection;
   const viewProps = { baseFrame, cameraValues, topInset: top };
 
   return (
@@ -78,8 +80,11 @@ export function InteractiveScene({
           spaceId={space.id}
           pointCloud={baseFrame.pointCloud}
           tooltip={
-            highlightedQuake && (
-              <SceneTooltip {...viewProps} quake={highlightedQuake} groupCount={groupCount} />
+            highlightedQuake &&
+            tooltip && (
+              <TooltipPositioner {...viewProps} hypocenter={highlightedQuake}>
+                {tooltip}
+              </TooltipPositioner>
             )
           }
           insets={insets}

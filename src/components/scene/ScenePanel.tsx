@@ -14,27 +14,34 @@ const MIN_SECTION_WIDTH = 280;
 
 interface ScenePanelProps {
   isBeside: boolean;
+  legend: ReactNode;
+  /** Replaces the legend. */
+  tooltip: ReactElement | null;
   children: ReactNode;
 }
 
-/** Sections share a row when the panel is wide enough. */
-export function ScenePanelSection({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.section}>{children}</View>;
-}
-
 /** Holds a scene's controls, or the message for an empty or failed selection. */
-export function ScenePanel({ isBeside, children }: ScenePanelProps): ReactElement {
+export function ScenePanel({ isBeside, legend, tooltip, children }: ScenePanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { state } = useQuakeSelection();
   const selectionMessage = useSelectionMessage();
+  const hasTooltip = tooltip !== null;
   const content = (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.sections}>
-      {selectionMessage ? (
-        <ScenePanelSection>
+      <View style={styles.section}>
+        {selectionMessage ? (
           <Notice tone={state === 'error' ? 'warning' : 'accent'} {...selectionMessage} />
-        </ScenePanelSection>
-      ) : (
-        children
+        ) : (
+          children
+        )}
+      </View>
+      {(hasTooltip || !selectionMessage) && (
+        <View style={[styles.section, styles.legendSection]}>
+          <View aria-hidden={hasTooltip} style={[styles.legend, hasTooltip && styles.hiddenLegend]}>
+            {legend}
+          </View>
+          {tooltip}
+        </View>
       )}
     </ScrollView>
   );
@@ -75,5 +82,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.xxl,
   },
-  section: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SECTION_WIDTH, gap: SPACING.xs },
+  // Sections share a row when the panel is wide enough.
+  section: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SECTION_WIDTH },
+  legendSection: { flexDirection: 'row', alignItems: 'center' },
+  legend: { width: '100%', gap: SPACING.xs },
+  // Takes no width but keeps its height, so that a selection does not resize the scene.
+  hiddenLegend: { marginRight: '-100%', opacity: 0, pointerEvents: 'none' },
 });

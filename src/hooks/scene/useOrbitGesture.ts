@@ -66,9 +66,11 @@ export function useOrbitGesture(
 
     const pinchGesture = Gesture.Pinch()
       .withTestId('scene-pinch')
-      .onChange(({ scaleChange }) =>
-        writeCamera(values, zoomCamera(readCamera(values), scaleChange, space)),
-      );
+      .onChange(({ scaleChange }) => {
+        // A pinch around a fixed center does not activate the drag.
+        isMultiTouch.set(true);
+        writeCamera(values, zoomCamera(readCamera(values), scaleChange, space));
+      });
 
     return Gesture.Simultaneous(dragGesture, pinchGesture);
   }, [values, space, focalLength, isMultiTouch]);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createQuake, createQuakes } from '../../../dev/factories/createQuake';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
@@ -53,6 +54,20 @@ it('keeps turning after a flick', async () => {
   expect(getSceneFrame().camera.azimuthDegrees).toBeLessThan(azimuthDegrees - 20);
 });
 
+it('does not orbit with the finger that remains after a pinch', async () => {
+  await renderCloud();
+  const { azimuthDegrees } = getSceneFrame().camera;
+  // fireGestureHandler cannot interleave the events of two gestures.
+  const dragHandlers = getByGestureTestId('scene-drag').handlers;
+
+  dragHandlers.onBegin();
+  getByGestureTestId('scene-pinch').handlers.onChange({ scaleChange: 2 });
+  dragHandlers.onChange({ changeX: 20, changeY: 0, numberOfPointers: 1 });
+  await advanceScene();
+
+  expect(getSceneFrame().camera.azimuthDegrees).toBe(azimuthDegrees);
+});
+
 it('leads from a tapped quake to Quake Detail', async () => {
   await renderCloud();
 
@@ -60,6 +75,14 @@ it('leads from a tapped quake to Quake Detail', async () => {
   await pressButton(/^Magnitude 3.4, 2 km E of Pāhala, .*33.0 km deep/);
 
   expect(screen.getByRole('button', { name: 'I felt it' })).toBeOnTheScreen();
+});
+
+it('shows the tooltip instead of the legend in a short view', async () => {
+  await renderCloud();
+
+  await tapHypocenter(PAHALA);
+
+  expect(screen.queryByText('Color by')).toBeNull();
 });
 
 it('lets a screen reader zoom the summarized scene', async () => {

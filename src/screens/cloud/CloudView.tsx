@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { ColorModeControl } from '../../components/scene/ColorModeControl';
 import { Scene } from '../../components/scene/Scene';
 import { SceneBoundary } from '../../components/scene/SceneBoundary';
-import { ScenePanelSection } from '../../components/scene/ScenePanel';
 import { useColorMode } from '../../hooks/scene/useColorMode';
 import { useSceneQuakes } from '../../hooks/scene/useSceneQuakes';
 import { ISLAND_EXAGGERATION } from '../../services/scene/scenePositions';
@@ -22,13 +21,15 @@ function CloudScene(): ReactElement {
   );
 
   return (
-    <Scene space={ISLAND_SPACE} quakes={quakes} appearance={appearance}>
-      <ScenePanelSection>
-        <TimeControl pointCloud={pointCloud} playback={playback} />
-      </ScenePanelSection>
-      <ScenePanelSection>
+    <Scene
+      space={ISLAND_SPACE}
+      quakes={quakes}
+      appearance={appearance}
+      legend={
         <ColorModeControl pointCloud={pointCloud} appearance={appearance} onChange={setColorMode} />
-      </ScenePanelSection>
+      }
+    >
+      <TimeControl pointCloud={pointCloud} playback={playback} />
     </Scene>
   );
 }

@@ -2,7 +2,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { MagnitudeLegend } from '../../components/charts/MagnitudeLegend';
 import { Scene } from '../../components/scene/Scene';
 import { SceneBoundary } from '../../components/scene/SceneBoundary';
-import { ScenePanelSection } from '../../components/scene/ScenePanel';
 import { SliderRow } from '../../components/scene/SliderRow';
 import { Slider } from '../../components/ui/Slider';
 import { useSceneQuakes } from '../../hooks/scene/useSceneQuakes';
@@ -24,23 +23,18 @@ function GlobeScene(): ReactElement {
   );
 
   return (
-    <Scene space={GLOBE_SPACE} quakes={quakes} appearance={appearance}>
-      <ScenePanelSection>
-        <SliderRow title="Depth exaggeration" detail={`${depthExaggeration}×`}>
-          <Slider
-            label="Depth exaggeration"
-            value={depthExaggeration}
-            valueText={depthExaggeration === 1 ? 'True scale' : `${depthExaggeration} times`}
-            min={GLOBE_DEPTH_EXAGGERATION.min}
-            max={GLOBE_DEPTH_EXAGGERATION.max}
-            step={1}
-            onChange={setDepthExaggeration}
-          />
-        </SliderRow>
-      </ScenePanelSection>
-      <ScenePanelSection>
-        <MagnitudeLegend />
-      </ScenePanelSection>
+    <Scene space={GLOBE_SPACE} quakes={quakes} appearance={appearance} legend={<MagnitudeLegend />}>
+      <SliderRow title="Depth exaggeration" detail={`${depthExaggeration}×`}>
+        <Slider
+          label="Depth exaggeration"
+          value={depthExaggeration}
+          valueText={depthExaggeration === 1 ? 'True scale' : `${depthExaggeration} times`}
+          min={GLOBE_DEPTH_EXAGGERATION.min}
+          max={GLOBE_DEPTH_EXAGGERATION.max}
+          step={1}
+          onChange={setDepthExaggeration}
+        />
+      </SliderRow>
     </Scene>
   );
 }

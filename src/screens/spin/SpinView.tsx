@@ -3,7 +3,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ColorModeControl } from '../../components/scene/ColorModeControl';
 import { Scene } from '../../components/scene/Scene';
 import { SceneBoundary } from '../../components/scene/SceneBoundary';
-import { ScenePanelSection } from '../../components/scene/ScenePanel';
 import { SliderRow } from '../../components/scene/SliderRow';
 import { Slider } from '../../components/ui/Slider';
 import { useColorMode } from '../../hooks/scene/useColorMode';
@@ -39,27 +38,25 @@ function SpinScene(): ReactElement {
       quakes={quakes}
       appearance={appearance}
       spinDegreesPerSecond={isSpinning ? degreesPerSecond : 0}
-    >
-      <ScenePanelSection>
-        <SliderRow
-          title="Speed"
-          detail={speedText}
-          playback={{ isPlaying: isSpinning, onToggle: () => setIsSpinning(!isSpinning) }}
-        >
-          <Slider
-            label="Speed"
-            value={degreesPerSecond}
-            valueText={speedText}
-            min={DEGREES_PER_SECOND.min}
-            max={DEGREES_PER_SECOND.max}
-            step={DEGREES_PER_SECOND.step}
-            onChange={setDegreesPerSecond}
-          />
-        </SliderRow>
-      </ScenePanelSection>
-      <ScenePanelSection>
+      legend={
         <ColorModeControl pointCloud={pointCloud} appearance={appearance} onChange={setColorMode} />
-      </ScenePanelSection>
+      }
+    >
+      <SliderRow
+        title="Speed"
+        detail={speedText}
+        playback={{ isPlaying: isSpinning, onToggle: () => setIsSpinning(!isSpinning) }}
+      >
+        <Slider
+          label="Speed"
+          value={degreesPerSecond}
+          valueText={speedText}
+          min={DEGREES_PER_SECOND.min}
+          max={DEGREES_PER_SECOND.max}
+          step={DEGREES_PER_SECOND.step}
+          onChange={setDegreesPerSecond}
+        />
+      </SliderRow>
     </Scene>
   );
 }
