@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { atom, useAtom } from 'jotai';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { createZodResolver } from '../../hooks/createZodResolver';
 import {
   createLineFormSchema,
   createLineFormValues,
@@ -20,7 +20,7 @@ export function useLineForm(
   const [draft, setDraft] = useAtom(draftAtom);
   const form = useForm({
     defaultValues: draft?.line === line ? draft.values : createLineFormValues(line),
-    resolver: zodResolver(createLineFormSchema(otherLines)),
+    resolver: createZodResolver(createLineFormSchema(otherLines)),
   });
   const { getValues } = form;
   useEffect(() => () => setDraft({ line, values: getValues() }), [line, getValues, setDraft]);
