@@ -20,6 +20,8 @@ const RESULTS: Record<string, (parameter: unknown, name: unknown) => unknown> = 
 /** Records the calls that three makes on an expo-gl context. A constant's value is its name. */
 export class FakeGlContext {
   calls: { name: string; callArguments: unknown[] }[] = [];
+  /** Every method of a destroyed expo-gl context returns undefined. */
+  isDestroyed = false;
 
   // The proxy supplies every member of the context type.
   readonly gl = new Proxy({} as WebGL2RenderingContext & { endFrameEXP(): void }, {
@@ -42,6 +44,7 @@ export class FakeGlContext {
   private recordCall(name: string, callArguments: unknown[]): unknown {
     if (UNIMPLEMENTED_CALL_PATTERN.test(name))
       throw new Error(`expo-gl does not implement ${name}`);
+    if (this.isDestroyed) return undefined;
     this.calls.push({ name, callArguments });
     return name in RESULTS ? RESULTS[name](callArguments[0], callArguments[1]) : {};
   }

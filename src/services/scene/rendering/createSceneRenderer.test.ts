@@ -56,6 +56,14 @@ describe.each([ISLAND_SPACE, GLOBE_SPACE])('the $id scene', (space) => {
     expect(context.listCalls('viewport').at(-1)).toEqual([0, 0, 600, 300]);
   });
 
+  it('rebuilds its layers without an error after Android destroys the context', () => {
+    const { context, renderer } = drawFirstFrame();
+
+    context.isDestroyed = true;
+
+    expect(() => renderer.drawFrame({ ...frame, units: 'mi' }, 3)).not.toThrow();
+  });
+
   it('deletes every buffer and program on disposal', () => {
     const { context, renderer } = drawFirstFrame();
     renderer.drawFrame({ ...frame, units: 'mi', pointCloud: createPointCloud([{}]) }, 3);
