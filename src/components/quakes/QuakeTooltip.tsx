@@ -1,7 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
+import { describeMagnitude } from '../../services/formatting/formatQuake';
 import { RADII, SPACING } from '../../styles/tokens';
 import type { Quake } from '../../types/quake';
 import { Icon } from '../ui/Icon';
@@ -19,6 +21,7 @@ interface QuakeTooltipProps {
 /** A card over a plot or scene that describes the tapped quake and opens Quake Detail. */
 export function QuakeTooltip({ quake, detail, onClose, style }: QuakeTooltipProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(`${describeMagnitude(quake.mag)}, selected`);
   const surfaceStyle = { backgroundColor: colors.surfaceRaised, borderColor: colors.border };
   return (
     <View aria-live="polite" style={[styles.card, surfaceStyle, style]}>

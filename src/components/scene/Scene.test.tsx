@@ -25,7 +25,7 @@ const renderView = (path) =>
   );
 
 function incrementSlider(name) {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 }

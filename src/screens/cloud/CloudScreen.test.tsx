@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createQuake, createQuakes } from '../../../dev/factories/createQuake';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -85,6 +86,16 @@ it('shows the tooltip instead of the legend in a short view', async () => {
   expect(screen.queryByText('Color by')).toBeNull();
 });
 
+it('announces a selection on iOS, which ignores aria-live', async () => {
+  await renderCloud();
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await tapHypocenter(PAHALA);
+
+  const expectedTexts = Platform.OS === 'ios' ? ['Magnitude 3.4, selected'] : [];
+  expect(announce.mock.calls.map(([text]) => text)).toEqual(expectedTexts);
+});
+
 it('lets a screen reader zoom the summarized scene', async () => {
   await renderCloud();
   const { distance } = getSceneFrame().camera;
@@ -112,7 +123,7 @@ it('keeps the camera and the time slider through a live poll', async () => {
   const services = createServicesWithQuakes(quakes);
   await renderScene(services, 'cloud');
   await dragScene(100, 0);
-  performAction(screen.getByRole('slider', { name: 'Time' }), 'decrement');
+  performAction(screen.getByRole('adjustable', { name: 'Time' }), 'decrement');
   const { camera } = getSceneFrame();
 
   serveQuakes(services, [...quakes, createQuake({ time: Date.now() })]);

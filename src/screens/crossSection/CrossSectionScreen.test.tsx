@@ -50,7 +50,7 @@ it('adds a quake when the swath widens to reach it', async () => {
   await openCrossSection({ quakes: [createQuake(OUTLYING_QUAKE)] });
   expect(screen.getByText('No quakes in this swath')).toBeVisible();
 
-  performAction(screen.getByRole('slider', { name: 'Swath width' }), 'increment');
+  performAction(screen.getByRole('adjustable', { name: 'Swath width' }), 'increment');
 
   expect(screen.getByText('1 quake')).toBeVisible();
 });
