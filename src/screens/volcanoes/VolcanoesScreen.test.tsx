@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { scaleLinear } from 'd3-scale';
 import type { FakeServices } from '../../../dev/createFakeServices';
 import {
@@ -49,9 +48,6 @@ async function cacheAllReports() {
     expect(await services.keyValueStore.getItem('queryCache')).toContain('V1cam'),
   );
 }
-
-// userEvent advances timers outside act(), where React would not render a query's update.
-beforeAll(() => notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver)));
 
 beforeEach(() => {
   services = createServicesWithQuakes([createQuake(), createQuake(MAUNA_LOA_SUMMIT)]);
