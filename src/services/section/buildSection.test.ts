@@ -66,6 +66,16 @@ describe('dense data', () => {
     expect(describeQuakeCount(buildTestSection(createQuakes(1001)))).toBe('1,001 quakes, grouped');
   });
 
+  it('yields before it draws more than 500 dots', () => {
+    const quakes = createQuakes(501, (index) => ({
+      lat: 19.21 + (index % 30) / 100,
+      depthKm: Math.floor(index / 30),
+    }));
+    const selection = createSelection(createCatalog(quakes, 'test'));
+
+    expect(buildSection(selection, createSectionLine(), PLOT_SIZE).next().done).toBe(false);
+  });
+
   it('draws at most six paths of dots', () => {
     expect(buildTestSection(simulateQuakes(5000)).hypocenterLayers.length).toBeLessThanOrEqual(6);
   });

@@ -57,8 +57,8 @@ function projectSlice(
     const x = lat * xPerLat + lon * xPerLon - startX;
     if (x < 0 || x > width) continue;
 
-    swathCount++;
-    epicenterCounts[x | 0]++;
+    swathCount += 1;
+    epicenterCounts[x | 0] += 1;
     const depthKm = depthsKm[quakeIndex];
     if (!(depthKm >= topKm && depthKm <= maxDepthKm)) {
       result[Number.isNaN(depthKm) ? 'unknownDepthCount' : 'outOfRangeCount']++;
@@ -66,7 +66,9 @@ function projectSlice(
     }
 
     const cellIndex = (((depthKm - topKm) * rowsPerKm) | 0) * columnCount + ((x / cellSide) | 0);
-    if (quakeCounts[cellIndex]++ === 0) {
+    const previousCount = quakeCounts[cellIndex];
+    quakeCounts[cellIndex] = previousCount + 1;
+    if (previousCount === 0) {
       occupiedCells[occupiedCount++] = cellIndex;
       strongestIndexes[cellIndex] = quakeIndex;
     } else if (magnitudes[quakeIndex] > magnitudes[strongestIndexes[cellIndex]]) {
