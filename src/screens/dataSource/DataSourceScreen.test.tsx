@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createFeature, createFeatureFile } from '../../../dev/factories/createFeatureFile';
 import { createQuake, createQuakes } from '../../../dev/factories/createQuake';
 import { grantLifetimeAccess, lapseAccess } from '../../../dev/testing/paidAccess';
@@ -100,6 +101,14 @@ describe('with paid access', () => {
     await loadFile([createFeature(), createFeature({ mag: null })]);
 
     expect(screen.getByText(/^Skipped 1 feature with no recognized magnitude/)).toBeVisible();
+  });
+
+  it('announces a finished load on iOS, which has no live regions', async () => {
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+    await loadFile();
+
+    expect(announce).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   });
 
   it('restores the imported file after a restart', async () => {

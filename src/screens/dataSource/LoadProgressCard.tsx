@@ -8,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { TextButton } from '../../components/ui/TextButton';
 import type { StagedLoad } from '../../hooks/atoms/sourceLoadAtoms';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTheme } from '../../hooks/useTheme';
 import { formatByteProgress } from '../../services/formatting/formatFileSize';
@@ -33,11 +34,18 @@ export function LoadProgressCard({ load }: { load: StagedLoad }): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { stageLabel, detail } = describeStage(load);
+  const isDone = load.state === 'done';
+  useAnnouncement(isDone ? detail : undefined);
 
   return (
     <Card style={[styles.card, { borderColor: colors.accent }]}>
       <View style={styles.heading}>
-        <View accessible role={load.state === 'done' ? 'alert' : undefined} style={styles.fill}>
+        <View
+          accessible
+          role={isDone ? 'alert' : undefined}
+          aria-live={isDone ? 'polite' : 'off'}
+          style={styles.fill}
+        >
           <AppText preset="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {load.name}
           </AppText>
@@ -47,10 +55,7 @@ export function LoadProgressCard({ load }: { load: StagedLoad }): ReactElement {
         </View>
         {load.state === 'running' && <TextButton label="Cancel" onPress={load.cancelLoad} />}
       </View>
-      <ProgressBar
-        label={stageLabel}
-        percent={load.state === 'done' ? 100 : getProgressPercent(load.progress)}
-      />
+      <ProgressBar label={stageLabel} percent={isDone ? 100 : getProgressPercent(load.progress)} />
       <View aria-hidden style={styles.stages}>
         {[FIRST_STAGE_LABELS[load.operation], 'Parsing', 'Done'].map((label) => (
           <AppText
@@ -62,7 +67,7 @@ export function LoadProgressCard({ load }: { load: StagedLoad }): ReactElement {
           </AppText>
         ))}
       </View>
-      {load.state === 'done' && (
+      {isDone && (
         <View style={styles.result}>
           {load.notes.map((note) => (
             <View key={note} style={styles.note}>

@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { TextButton } from '../../components/ui/TextButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatFileSize } from '../../services/formatting/formatFileSize';
 import { formatDate } from '../../services/formatting/formatTime';
 import { describeCoverage } from '../../services/historic/describeCoverage';
 import { ICON_SIZES, SPACING } from '../../styles/tokens';
 import type { HistoricDataSource } from '../../types/dataSource';
 import { HistoricSourceRow } from './HistoricSourceRow';
+
+const DELETE_PROMPT = 'Delete this copy?';
 
 interface SavedSourceRowProps {
   source: HistoricDataSource;
@@ -28,6 +31,7 @@ export function SavedSourceRow({
 }: SavedSourceRowProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { isDisabled } = rowProps;
+  useAnnouncement(isConfirming ? DELETE_PROMPT : undefined);
   return (
     <View>
       <HistoricSourceRow
@@ -43,7 +47,7 @@ export function SavedSourceRow({
           aria-live="polite"
           style={styles.caption}
         >
-          {isConfirming ? 'Delete this copy?' : `Saved ${formatDate(source.loadedAt)}`}
+          {isConfirming ? DELETE_PROMPT : `Saved ${formatDate(source.loadedAt)}`}
         </AppText>
         {!isConfirming && onRefresh && (
           <TextButton label="Refresh" isDisabled={isDisabled} onPress={onRefresh} />

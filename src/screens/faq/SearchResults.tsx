@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FaqIndex } from '../../services/faq/buildFaqIndex';
 import { searchFaq } from '../../services/faq/searchFaq';
 import { formatCount } from '../../services/formatting/formatNumber';
@@ -22,6 +23,7 @@ function renderResult({ item }: { item: FaqSearchResult }): ReactElement {
 }
 
 function StatusLine({ text }: { text: string }): ReactElement {
+  useAnnouncement(text);
   return (
     <AppText preset="caption" color="textSecondary" aria-live="polite" style={styles.status}>
       {text}
