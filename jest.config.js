@@ -13,11 +13,11 @@ const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|
 
 const nodeBabelOptions = {
   configFile: false,
-  presets: ['@babel/preset-typescript'],
+  presets: [require.resolve('@babel/preset-typescript')],
   plugins: [
-    '@babel/plugin-transform-export-namespace-from',
-    '@babel/plugin-transform-dynamic-import',
-    '@babel/plugin-transform-modules-commonjs',
+    require.resolve('@babel/plugin-transform-export-namespace-from'),
+    require.resolve('@babel/plugin-transform-dynamic-import'),
+    require.resolve('@babel/plugin-transform-modules-commonjs'),
   ],
 };
 
