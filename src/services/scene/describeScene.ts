@@ -55,10 +55,14 @@ export function listSceneNotes(spaceId: SceneSpaceId, pointCloud: PointCloud | n
   return notes;
 }
 
-/** Example: `Feb 9, 2024`, or `Feb 9, 22:06` (HST) when `timeWindow` is about a week or less. */
-export function formatStepTime(timeStep: number, timeWindow: TimeWindow): string {
+/** Example: `Feb 9, 2024`, or `Feb 9, 10:06 PM HST` when `timeWindow` is about a week or less. */
+export function formatStepTime(
+  timeStep: number,
+  timeWindow: TimeWindow,
+  clockTemplate = 'h:mm A [HST]',
+): string {
   const time = getStepTime(timeStep, timeWindow);
   return timeWindow.end - timeWindow.start > MAX_TIME_OF_DAY_WINDOW_MS
     ? formatDate(time)
-    : formatHst(time, 'MMM D, HH:mm');
+    : formatHst(time, `MMM D, ${clockTemplate}`);
 }
