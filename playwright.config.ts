@@ -20,6 +20,7 @@ const launchOptions = {
 };
 
 export default defineConfig({
+  globalSetup: './e2e/support/buildBundle.ts',
   timeout: 120_000,
   expect: { timeout: 30_000 },
   // The tests share one set of mock providers, which some of them change.
