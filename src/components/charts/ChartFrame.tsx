@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useChartHeight } from '../../hooks/useChartHeight';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Size } from '../../types/geometry';
 
@@ -15,7 +16,13 @@ interface ChartFrameProps {
   children: (plotSize: Size) => ReactNode;
 }
 
-export function ChartFrame({ height = 170, summary, children }: ChartFrameProps): ReactElement {
+export function ChartFrame({
+  height: fixedHeight,
+  summary,
+  children,
+}: ChartFrameProps): ReactElement {
+  const defaultHeight = useChartHeight();
+  const height = fixedHeight ?? defaultHeight;
   const [size, handleLayout] = useLayoutSize();
   const { top, right, bottom, left } = CHART_MARGINS;
   const plotSize = useMemo(

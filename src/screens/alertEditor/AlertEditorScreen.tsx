@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { Button } from '../../components/ui/Button';
-import { Columns } from '../../components/ui/Columns';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -79,23 +78,13 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): ReactE
         header={<ScreenHeader title={rule ? 'Edit alert' : 'New alert'} action={deleteButton} />}
         footer={footer}
       >
-        <ScrollContent isFullWidth>
+        <ScrollContent>
           <RuleTypeField />
-          <Columns
-            first={
-              <>
-                <CriteriaFields />
-                <MatchEstimate />
-              </>
-            }
-            second={
-              <>
-                <RadiusMap />
-                <RegionField />
-                <QuietHoursFields />
-              </>
-            }
-          />
+          <CriteriaFields />
+          <MatchEstimate />
+          <RadiusMap />
+          <RegionField />
+          <QuietHoursFields />
         </ScrollContent>
       </Screen>
     </FormProvider>

@@ -17,6 +17,9 @@ const TYPE_LABELS: Record<AlertRuleType, string> = {
   fountain: 'Fountain',
 };
 
+/** Breaks the types into two even rows on a large screen too. */
+const MAX_ROW_WIDTH = 400;
+
 export function RuleTypeField(): ReactElement {
   const { field } = useController<AlertFormValues, 'type'>({ name: 'type' });
   return (
@@ -35,5 +38,5 @@ export function RuleTypeField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: MAX_ROW_WIDTH, columnGap: 6 },
 });

@@ -9,6 +9,7 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { Touchable } from '../../components/ui/Touchable';
 import { filterAtom } from '../../hooks/atoms/sourceAtoms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsTallScreen } from '../../hooks/useIsTallScreen';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSelectionMessage } from '../../hooks/useSelectionMessage';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
@@ -21,6 +22,7 @@ export function OverviewCard(): ReactElement {
   const { region } = useVisibleAtomValue(filterAtom);
   const { selection, state } = useQuakeSelection();
   const selectionMessage = useSelectionMessage();
+  const isTallScreen = useIsTallScreen();
 
   // An island without dots would read as "all quiet".
   if (state === 'error' && selectionMessage) {
@@ -39,7 +41,7 @@ export function OverviewCard(): ReactElement {
         <ReliefMap
           bbox={REGION_VIEWPORTS[region]}
           summary={`Map of earthquakes: ${REGIONS[region].label}`}
-          style={styles.map}
+          style={[styles.map, isTallScreen && styles.tallMap]}
         >
           {(projection) => (
             <>
@@ -56,4 +58,5 @@ export function OverviewCard(): ReactElement {
 
 const styles = StyleSheet.create({
   map: { width: '100%', aspectRatio: 1.45 },
+  tallMap: { aspectRatio: 0.75 },
 });

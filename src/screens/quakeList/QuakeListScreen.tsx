@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ExportButton } from '../../components/quakes/ExportButton';
 import { FilterPills } from '../../components/quakes/FilterPills';
 import { QuakeSearchField } from '../../components/quakes/QuakeSearchField';
@@ -6,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { formatCount } from '../../services/formatting/formatNumber';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/tokens';
 import { QuakeListView } from './QuakeListView';
 
 export function QuakeListScreen(): ReactElement {
@@ -17,8 +19,10 @@ export function QuakeListScreen(): ReactElement {
       header={
         <>
           <ScreenHeader title={title} action={<ExportButton />} />
-          <FilterPills hasSearchField />
-          <QuakeSearchField />
+          <View style={styles.filters}>
+            <FilterPills hasSearchField />
+            <QuakeSearchField />
+          </View>
         </>
       }
     >
@@ -26,3 +30,13 @@ export function QuakeListScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns with the list's column, whose width includes the screen margins.
+  filters: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.lg,
+    gap: SPACING.xs,
+  },
+});

@@ -6,6 +6,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { timeWindowAtom } from '../../hooks/atoms/selectionAtoms';
+import { useChartHeight } from '../../hooks/useChartHeight';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { useSelectionMessage } from '../../hooks/useSelectionMessage';
 import { useSlicedResult } from '../../hooks/useSlicedResult';
@@ -17,12 +18,14 @@ import { MagnitudeChart } from './MagnitudeChart';
 import { RateChart } from './RateChart';
 import { VolcanoCountsChart } from './VolcanoCountsChart';
 
-const CHART_SKELETON = <Skeleton height={284} radius={RADII.card} />;
+/** The height of a chart card's padding, titles and legend. */
+const CARD_EXTRA_HEIGHT = 114;
 
 export function TrendsView(): ReactElement {
   const { selection, state } = useQuakeSelection();
   const selectionMessage = useSelectionMessage();
   const timeWindow = useVisibleAtomValue(timeWindowAtom);
+  const chartHeight = useChartHeight();
   const trends = useSlicedResult(
     useCallback(() => computeTrends(selection, timeWindow), [selection, timeWindow]),
   );
@@ -34,13 +37,14 @@ export function TrendsView(): ReactElement {
       </ScrollContent>
     );
   }
+  const skeleton = <Skeleton height={chartHeight + CARD_EXTRA_HEIGHT} radius={RADII.card} />;
   return (
     <ScrollContent isFullWidth>
       <Card isPadded={false}>
         <StatisticsRow />
       </Card>
       {state === 'loading' || trends === null ? (
-        <Columns first={CHART_SKELETON} second={CHART_SKELETON} />
+        <Columns first={skeleton} second={skeleton} />
       ) : (
         <>
           <Columns

@@ -17,6 +17,7 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { Touchable } from '../../components/ui/Touchable';
 import { useRefreshReports, useStatusReport } from '../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsTallScreen } from '../../hooks/useIsTallScreen';
 import { useVolcanoQuakes } from '../../hooks/useVolcanoQuakes';
 import { VOLCANOES } from '../../services/geometry/volcanoes';
 import {
@@ -27,6 +28,8 @@ import {
 } from '../../services/observatory/describeVolcanoStatus';
 import { VOLCANO_PROFILES } from '../../services/observatory/volcanoProfiles';
 import type { NoticeSummary, StatusReport, VolcanoStatus } from '../../types/observatory';
+
+const TYPICAL_CARD_WIDTH = 356;
 
 function getSubtitle(status: VolcanoStatus): string {
   const { tagline, eruptionNote } = VOLCANO_PROFILES[status.volcano];
@@ -39,6 +42,10 @@ function getAccessibilityLabel(status: VolcanoStatus): string {
   return `${VOLCANOES[status.volcano].name}, ${formatAlertLevel(status.alertLevel)}, ${getSubtitle(status)}`;
 }
 
+function useMapAspectRatio(): number {
+  return useIsTallScreen() ? 1.2 : 2.9;
+}
+
 function FeaturedVolcano({
   status,
   notices,
@@ -48,6 +55,7 @@ function FeaturedVolcano({
 }): ReactElement {
   const navigation = useAppNavigation();
   const volcanoId = status.volcano;
+  const mapAspectRatio = useMapAspectRatio();
   const quakes = useVolcanoQuakes(volcanoId);
   return (
     <Touchable
@@ -55,7 +63,7 @@ function FeaturedVolcano({
       onPress={() => navigation.navigate('VolcanoDetail', { volcanoId })}
     >
       <Card isPadded={false}>
-        <VolcanoMap volcanoId={volcanoId} quakes={quakes} aspectRatio={2.9} />
+        <VolcanoMap volcanoId={volcanoId} quakes={quakes} aspectRatio={mapAspectRatio} />
         <StatusSummary status={status} notices={notices} />
       </Card>
     </Touchable>
@@ -93,10 +101,11 @@ function VolcanoList({ volcanoes, notices }: StatusReport): ReactElement {
 }
 
 function StatusSkeleton(): ReactElement {
+  const mapHeight = TYPICAL_CARD_WIDTH / useMapAspectRatio();
   return (
     <>
       <Card isPadded={false}>
-        <Skeleton height={123} radius={0} />
+        <Skeleton height={mapHeight} radius={0} />
         <CardSkeleton contentHeight={147} />
       </Card>
       <ListSkeleton rowCount={4} rowHeight={63} />
