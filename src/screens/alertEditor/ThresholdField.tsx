@@ -97,7 +97,7 @@ export function ThresholdField({ name }: { name: ThresholdName }): ReactElement 
       <View aria-hidden style={styles.bounds}>
         {[min, max].map((bound) => (
           <AppText key={bound} preset="footnote" color="textTertiary">
-            {bound}
+            {bound} {unit}
           </AppText>
         ))}
       </View>

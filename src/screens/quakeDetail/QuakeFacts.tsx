@@ -24,6 +24,21 @@ import type { Coordinates } from '../../types/geometry';
 import type { Quake } from '../../types/quake';
 import type { Units } from '../../types/settings';
 
+/** Keyed by the first two letters of `magType`, so that `mww` and `mwr` are moment magnitudes. */
+const SCALE_NAMES: Partial<Record<string, string>> = {
+  mb: 'body wave',
+  md: 'duration',
+  ml: 'local',
+  ms: 'surface wave',
+  mw: 'moment',
+};
+
+function describeScaledMagnitude(mag: number, magType: string): string {
+  const scaleName = SCALE_NAMES[magType.slice(0, 2).toLowerCase()];
+  const scaleText = scaleName ? `${scaleName} scale, ${magType}` : `${magType} scale`;
+  return `${formatMagnitude(mag)} (${scaleText})`;
+}
+
 function describeDepth(depthKm: number | null, units: Units): string {
   if (depthKm === null) return 'Unknown';
   const kmText = formatDepthValue(depthKm, 'km');
@@ -47,10 +62,7 @@ export function QuakeFacts({ quake }: { quake: Quake }): ReactElement {
     <ListGroup>
       {eventType !== null && <ValueRow label="Event type" value={eventType} />}
       {quake.mag !== null && quake.magType !== '' && (
-        <ValueRow
-          label="Magnitude"
-          value={`${formatMagnitude(quake.mag)} (${quake.magType} scale)`}
-        />
+        <ValueRow label="Magnitude" value={describeScaledMagnitude(quake.mag, quake.magType)} />
       )}
       <ValueRow label="Depth" value={describeDepth(quake.depthKm, units)} />
       <ValueRow label="Hawaiʻi time" value={formatDateTime(quake.time)} />
