@@ -15,11 +15,12 @@ import { Icon } from '../ui/Icon';
 import { OfferLayout } from './OfferLayout';
 import { PlanOffer } from './PlanOffer';
 
-const SCRIM_OPACITY = 0.2;
+/** A light scrim turns a dark plot gray, so it is weaker. */
+const SCRIM_OPACITIES = { dark: 0.2, light: 0.08 };
 
 function PreviewOverlay({ topInset }: { topInset: number }): ReactElement {
-  const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors.background, SCRIM_OPACITY);
+  const { name: themeName, colors } = useTheme();
+  const backgroundColor = applyOpacity(colors.background, SCRIM_OPACITIES[themeName]);
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop: topInset }]}>
       <View style={[styles.badge, { backgroundColor: colors.surfaceRaised }]}>

@@ -2,6 +2,7 @@ import { max, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import { useTheme } from '../../hooks/useTheme';
 import { MAGNITUDE_STYLES } from '../../styles/magnitudeScale';
 import type { AxisTick } from '../../types/chart';
 import type { Size } from '../../types/geometry';
@@ -25,6 +26,7 @@ interface StackedBarsProps {
 
 /** Quake counts stacked by magnitude class, with axes. Draws one path per class. */
 export function StackedBars({ plotSize, bars, xTicks }: StackedBarsProps): ReactElement {
+  const { colors } = useTheme();
   const maxCount = max(bars, (bar) => sum(bar.classCounts)) || 1;
   const scaleCount = scaleLinear([0, maxCount], [plotSize.height, 0]).nice(4);
   const yTicks = scaleCount
@@ -55,6 +57,10 @@ export function StackedBars({ plotSize, bars, xTicks }: StackedBarsProps): React
           key={magnitudeClass}
           d={bars.map((bar) => traceSegment(bar, magnitudeClass)).join('')}
           fill={color}
+          // The palest class needs an outline on a light card.
+          stroke={colors.markerOutline}
+          strokeOpacity={0.5}
+          strokeWidth={0.5}
         />
       ))}
     </>

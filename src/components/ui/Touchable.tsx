@@ -23,6 +23,8 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  // A busy control's text reports progress, so it keeps its contrast.
+  const isDimmed = isDisabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role={role}
@@ -32,7 +34,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
       {...pressableProps}
     />
