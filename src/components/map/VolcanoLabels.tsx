@@ -9,6 +9,9 @@ import { SvgLabel } from '../charts/SvgLabel';
 /** Below this scale the labels would overlap. */
 const MIN_DP_PER_KM = 0.9;
 
+/** The mean width of a label's character, in dp. */
+const CHARACTER_WIDTH = 6.8;
+
 /** Positions relative to the summit, in dp, clear of each other and of the usual epicenters. */
 const LABEL_OFFSETS = {
   kilauea: { x: 7, y: -8, anchor: 'start' },
@@ -30,11 +33,15 @@ export function VolcanoLabels({
 }: VolcanoLabelsProps): ReactElement | null {
   const { colors } = useTheme();
   if (projection.dpPerKm < MIN_DP_PER_KM) return null;
+  const { width } = projection.size;
   return (
     <>
       {volcanoIds.map((volcanoId) => {
         const { x, y } = projection.projectCoordinates(VOLCANOES[volcanoId]);
         const offset = LABEL_OFFSETS[volcanoId];
+        const { name } = VOLCANOES[volcanoId];
+        const labelRight = x + offset.x + name.length * CHARACTER_WIDTH;
+        const isFlipped = offset.anchor === 'start' && x < width && labelRight > width;
         return (
           <Fragment key={volcanoId}>
             <Path
@@ -44,10 +51,10 @@ export function VolcanoLabels({
               strokeWidth={0.6}
             />
             <SvgLabel
-              text={VOLCANOES[volcanoId].name}
-              x={x + offset.x}
+              text={name}
+              x={isFlipped ? x - offset.x : x + offset.x}
               y={y + offset.y}
-              anchor={offset.anchor}
+              anchor={isFlipped ? 'end' : offset.anchor}
               isEmphasized
             />
           </Fragment>

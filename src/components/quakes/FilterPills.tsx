@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { filterAtom } from '../../hooks/atoms/sourceAtoms';
+import { filterAtom, sourceAtom } from '../../hooks/atoms/sourceAtoms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { formatRange } from '../../services/formatting/formatFilter';
@@ -16,7 +16,11 @@ import { SourcePill } from './SourcePill';
 
 /** Window widths, divided by the text scale, below which the three pills need less or more room. */
 const MIN_CHEVRON_WIDTH = 370;
+const MIN_FULL_GAP_WIDTH = 340;
 const MIN_SINGLE_ROW_WIDTH = 310;
+
+/** How much wider the source pill is for a historic source than for a live one. */
+const HISTORIC_EXTRA_WIDTH = 50;
 
 interface FilterPillsProps {
   /** True on a view whose search field already displays the query. */
@@ -29,14 +33,17 @@ export function FilterPills({ hasSearchField = false }: FilterPillsProps): React
   const { width, fontScale } = useWindowDimensions();
   const { region, range, query } = useVisibleAtomValue(filterAtom);
   const changeFilter = useSetAtom(filterAtom);
+  const source = useVisibleAtomValue(sourceAtom);
   const searchText = query.trim();
-  const chevron = width / fontScale >= MIN_CHEVRON_WIDTH ? ChevronDown : undefined;
-  const isWrapped = width / fontScale < MIN_SINGLE_ROW_WIDTH || typeof range !== 'string';
+  const availableWidth = width / fontScale - (source.kind === 'live' ? 0 : HISTORIC_EXTRA_WIDTH);
+  const chevron = availableWidth >= MIN_CHEVRON_WIDTH ? ChevronDown : undefined;
+  const isWrapped = availableWidth < MIN_SINGLE_ROW_WIDTH || typeof range !== 'string';
+  const columnGap = isWrapped || availableWidth >= MIN_FULL_GAP_WIDTH ? SPACING.sm : SPACING.xs;
   const openFilter = (): void => navigation.navigate('Filter');
 
   return (
     <View style={styles.container}>
-      <View style={[styles.row, isWrapped && styles.wrappedRow]}>
+      <View style={[styles.row, { columnGap }, isWrapped && styles.wrappedRow]}>
         <SourcePill />
         <Pill
           text={REGIONS[region].shortLabel}
@@ -68,7 +75,7 @@ export function FilterPills({ hasSearchField = false }: FilterPillsProps): React
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', columnGap: SPACING.sm, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', pointerEvents: 'box-none' },
   wrappedRow: { flexWrap: 'wrap' },
   searchPill: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

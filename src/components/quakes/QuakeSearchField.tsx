@@ -1,6 +1,7 @@
 import { useSetAtom } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
 import { filterAtom } from '../../hooks/atoms/sourceAtoms';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsSearchReady } from '../../hooks/useIsSearchReady';
 import { useVisibleAtomValue } from '../../hooks/useVisibleAtomValue';
 import { SearchField } from '../ui/SearchField';
@@ -12,6 +13,7 @@ export function QuakeSearchField(): ReactElement {
   const { query } = useVisibleAtomValue(filterAtom);
   const changeFilter = useSetAtom(filterAtom);
   const isSearchReady = useIsSearchReady();
+  const isNarrow = useIsNarrowScreen();
   const [pendingQuery, setPendingQuery] = useState<string | null>(null);
 
   useEffect(() => {
@@ -26,7 +28,7 @@ export function QuakeSearchField(): ReactElement {
   return (
     <SearchField
       label="Search earthquakes"
-      placeholder="Place or minimum magnitude"
+      placeholder={isNarrow ? 'Place or magnitude' : 'Place or minimum magnitude'}
       value={pendingQuery ?? query}
       onChange={setPendingQuery}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useQuakeSelection } from '../../hooks/useQuakeSelection';
 import { computeStatistics } from '../../services/catalog/computeStatistics';
 import { formatInteger } from '../../services/formatting/formatNumber';
@@ -14,9 +15,10 @@ export function StatisticsRow(): ReactElement {
   const { selection, state } = useQuakeSelection();
   const { count, averageMagnitude, maxMagnitude } = computeStatistics(selection);
   const isLoading = state === 'loading';
+  const averageLabel = useIsNarrowScreen() ? 'Avg. mag.' : 'Avg. magnitude';
   const metrics = [
     { label: 'Earthquakes', value: count === 0 ? '—' : formatInteger(count) },
-    { label: 'Avg. magnitude', value: formatMagnitude(averageMagnitude) },
+    { label: averageLabel, value: formatMagnitude(averageMagnitude) },
     { label: 'Strongest', value: formatMagnitude(maxMagnitude) },
   ];
 

@@ -19,6 +19,9 @@ const VOXEL_OPTIONS: SegmentOption<ColorMode>[] = [
   { value: 'magnitude', label: 'Magnitude' },
 ];
 
+/** Omits the minutes and the zone, which would leave no width for the gradient. */
+const LEGEND_CLOCK_TEMPLATE = 'h A';
+
 interface ColorLegendProps {
   pointCloud: PointCloud | null;
   appearance: SceneAppearance;
@@ -33,8 +36,8 @@ function ColorLegend({ pointCloud, appearance }: ColorLegendProps): ReactElement
   return (
     <GradientLegend
       stops={SCENE_PALETTE.ageStops}
-      startLabel={formatStepTime(0, pointCloud.timeWindow)}
-      endLabel={formatStepTime(appearance.timeStep, pointCloud.timeWindow)}
+      startLabel={formatStepTime(0, pointCloud.timeWindow, LEGEND_CLOCK_TEMPLATE)}
+      endLabel={formatStepTime(appearance.timeStep, pointCloud.timeWindow, LEGEND_CLOCK_TEMPLATE)}
     />
   );
 }

@@ -34,6 +34,7 @@ export function SliderRow({ title, detail, playback, children }: SliderRowProps)
             preset="bodyStrong"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={[styles.caption, styles.title]}
           >
             {title}

@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: 36,
+    // Separates wrapped rows when enlarged text makes the pill as tall as its touch target.
+    marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md - 1,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,

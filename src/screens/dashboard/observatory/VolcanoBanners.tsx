@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { TintedCard } from '../../../components/ui/TintedCard';
 import { useStatusReport } from '../../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useNow } from '../../../hooks/useNow';
 import { formatAge } from '../../../services/formatting/formatTime';
 import { VOLCANOES } from '../../../services/geometry/volcanoes';
@@ -13,6 +14,7 @@ import type { VolcanoStatus } from '../../../types/observatory';
 
 function VolcanoBanner({ volcano, alertLevel, latestNotice }: VolcanoStatus): ReactElement {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowScreen();
   const now = useNow();
   const { name } = VOLCANOES[volcano];
   const subtitle = latestNotice
@@ -21,7 +23,7 @@ function VolcanoBanner({ volcano, alertLevel, latestNotice }: VolcanoStatus): Re
   return (
     <TintedCard tone="danger">
       <ListRow
-        icon={Flame}
+        icon={isNarrow ? undefined : Flame}
         iconColor="danger"
         title={name}
         subtitle={subtitle}
