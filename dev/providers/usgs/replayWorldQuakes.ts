@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { range } from 'd3-array';
 import { isInRegion } from '../../../src/services/geometry/regions';
 import { parseFeed } from '../../../src/services/quakes/parseFeed';
@@ -8,7 +7,8 @@ import type { TimeWindow } from '../../../src/types/filter';
 import type { Quake } from '../../../src/types/quake';
 
 const WEEK_MS = 7 * DAY_MS;
-const WEEK_FEED_PATH = path.join(__dirname, '../data/usgs-all-week-2018-02-07.geojson');
+/** Relative to the project root, because a bundled benchmark has another `__dirname`. */
+const WEEK_FEED_PATH = 'dev/providers/data/usgs-all-week-2018-02-07.geojson';
 
 const weekQuakes = parseFeed(JSON.parse(readFileSync(WEEK_FEED_PATH, 'utf8'))).quakes.filter(
   (quake) => !isInRegion(quake, 'hawaii'),

@@ -42,7 +42,7 @@ export function AlertRuleRow({ rule }: { rule: AlertRule }): ReactElement {
           icon={RULE_TYPE_ICONS[rule.type]}
           iconColor={pauseReason === null ? 'accent' : 'warning'}
           title={title}
-          subtitle={pauseReason === null ? subtitle : `Paused · ${pauseReason}`}
+          subtitle={pauseReason === null ? subtitle : `Alert paused · ${pauseReason}`}
           trailing={null}
           onPress={() => navigation.navigate('AlertEditor', { ruleId: rule.id })}
         />

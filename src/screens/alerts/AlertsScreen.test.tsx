@@ -167,7 +167,7 @@ it('shows a tilt rule as paused while tilt is stale', async () => {
 
   await renderApp(services, 'alerts');
 
-  expect(await screen.findByText('Paused · no current tilt data')).toBeOnTheScreen();
+  expect(await screen.findByText('Alert paused · no current tilt data')).toBeOnTheScreen();
 });
 
 it('lists an alert that the server silenced while the app was closed', async () => {

@@ -39,13 +39,16 @@ export function binIntoVoxels(
   const rowsPerDegree = ROWS_PER_DEGREE;
   const equatorRow = EQUATOR_ROW;
   const gridOffset = GRID_OFFSET;
+  // Distinguishes 1,024 km of depth; a catalog spans at most 810 km.
+  const layerBitCount = 10;
+  const layerMask = (1 << layerBitCount) - 1;
 
   // A hash table with linear probing, from voxel to latest point. Without a JIT compiler, a Map
   // takes most of the running time. It is at most half full, and cell 0 marks an empty slot.
   const slotMask = (1 << Math.ceil(Math.log2(2 * quakeIndexes.length + 1))) - 1;
   const slotCells = new Int32Array(slotMask + 1);
-  const slotLayers = new Int32Array(slotMask + 1);
-  const slotPointIndexes = new Int32Array(slotMask + 1);
+  // An entry holds the point index above the layer's bits, which saves a cache miss per quake.
+  const slotEntries = new Int32Array(slotMask + 1);
 
   let pointCount = 0;
   let position = 0;
@@ -56,28 +59,27 @@ export function binIntoVoxels(
       const row = (lats[quakeIndex] * rowsPerDegree + equatorRow) | 0;
       const columnsPerDegree = (columnsPerDegreeByRow[row] ||= getColumnsPerDegree(row));
       const column = (lons[quakeIndex] * columnsPerDegree + gridOffset) | 0;
-      const layer = (depthsKm[quakeIndex] + gridOffset) | 0;
+      const layer = (depthsKm[quakeIndex] + gridOffset) & layerMask;
       const cell = (row << 15) | column;
 
       let slot = (row * 30_011 + column * 19_373 + layer) & slotMask;
       let slotCell = slotCells[slot];
-      while (slotCell !== 0 && (slotCell !== cell || slotLayers[slot] !== layer)) {
+      while (slotCell !== 0 && (slotCell !== cell || (slotEntries[slot] & layerMask) !== layer)) {
         slot = (slot + PROBE_STRIDE) & slotMask;
         slotCell = slotCells[slot];
       }
 
       if (slotCell === 0) {
         slotCells[slot] = cell;
-        slotLayers[slot] = layer;
-        slotPointIndexes[slot] = pointCount;
+        slotEntries[slot] = (pointCount << layerBitCount) | layer;
         strongestIndexes[pointCount++] = quakeIndex;
         continue;
       }
-      const latestIndex = slotPointIndexes[slot];
+      const latestIndex = slotEntries[slot] >>> layerBitCount;
       let pointIndex = latestIndex;
       if (latestIndex < firstPointIndex) {
         pointIndex = pointCount++;
-        slotPointIndexes[slot] = pointIndex;
+        slotEntries[slot] = (pointIndex << layerBitCount) | layer;
         endSteps[latestIndex] = timeStep;
       }
       const strongestIndex = strongestIndexes[latestIndex];
