@@ -31,6 +31,8 @@ export interface RecordStore {
   /** Reads the stored records once. `getRecord` returns defaults until this resolves. */
   loadRecords(): Promise<void>;
   getRecord<Value>(definition: RecordDefinition<Value>): Value;
+  /** Whether storage holds more than `getRecord` could read. The next update backs that up. */
+  isRecordUnreadable<Value>(definition: RecordDefinition<Value>): boolean;
   /** Updates run one at a time. If the write fails, this rejects and the record is unchanged. */
   updateRecord<Value>(
     definition: RecordDefinition<Value>,

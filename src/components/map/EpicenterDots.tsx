@@ -9,6 +9,7 @@ import { MAGNITUDE_STYLES } from '../../styles/magnitudeScale';
 import type { QuakeSelection } from '../../types/catalog';
 
 const MAX_DOT_COUNT = 300;
+const MAX_WEAKEST_DIAMETER = 8;
 
 interface EpicenterDotsProps {
   projection: MapProjection;
@@ -26,14 +27,18 @@ export const EpicenterDots = memo(function EpicenterDots({
     () => Array.from(selectTopByMagnitude(selection, MAX_DOT_COUNT)).reverse(),
     [selection],
   );
-  // Dots shrink with the map's scale.
-  const radiusRatio = clampNumber(0.38 + 0.1 * Math.log10(projection.dpPerKm), 0.17, 0.5);
+  const dotStyles = quakeIndexes.map(
+    (quakeIndex) => MAGNITUDE_STYLES[getMagnitudeClass(decodeMagnitude(magnitudes[quakeIndex]))],
+  );
+  // Dots shrink with the map's scale, and when even the weakest would be large.
+  const radiusRatio =
+    clampNumber(0.38 + 0.1 * Math.log10(projection.dpPerKm), 0.17, 0.5) *
+    Math.min(1, MAX_WEAKEST_DIAMETER / (dotStyles.at(0)?.diameter ?? 1));
 
   return (
     <>
       {quakeIndexes.map((quakeIndex, rank) => {
-        const magnitudeClass = getMagnitudeClass(decodeMagnitude(magnitudes[quakeIndex]));
-        const { color, diameter } = MAGNITUDE_STYLES[magnitudeClass];
+        const { color, diameter } = dotStyles[rank];
         const { x, y } = projection.projectCoordinates({
           lat: lats[quakeIndex],
           lon: lons[quakeIndex],

@@ -99,6 +99,30 @@ it('opens the felt-shaking advice while offline', async () => {
   expect(await screen.findByText(/Don’t wait for a siren or a warning/)).toBeOnTheScreen();
 });
 
+describe('with damaged alert rules', () => {
+  const NOTICE_TITLE = 'Some saved alerts couldn’t be read';
+
+  async function launchWithDamagedRules() {
+    const services = createServicesWithQuakes([]);
+    await services.keyValueStore.setItem('record:alertRules', '{"version":1,"val');
+    await renderApp(services);
+  }
+
+  it('says that alerts may be missing', async () => {
+    await launchWithDamagedRules();
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeVisible();
+  });
+
+  it('removes the notice on Dismiss', async () => {
+    await launchWithDamagedRules();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+});
+
 describe('without cached data', () => {
   it('reports a failure instead of statistics', async () => {
     await renderApp(createFakeServices());

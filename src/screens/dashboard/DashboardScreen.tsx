@@ -8,6 +8,9 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useRefreshFeeds } from '../../hooks/queries/useFeedPolling';
 import { useRefreshReports } from '../../hooks/queries/useObservatoryReports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { alertRulesRecord } from '../../services/alerts/rules/alertRulesRecord';
+import { savedLinesRecord } from '../../services/section/savedLinesRecord';
+import { settingsRecord } from '../../services/storage/settingsRecord';
 import { DashboardHeader } from './DashboardHeader';
 import { LatestQuakes } from './LatestQuakes';
 import { Headline } from './observatory/Headline';
@@ -16,6 +19,7 @@ import { VolcanoBanners } from './observatory/VolcanoBanners';
 import { OverviewCard } from './OverviewCard';
 import { PinnedQuakes } from './PinnedQuakes';
 import { SwarmBanners } from './SwarmBanners';
+import { UnreadableRecordNotice } from './UnreadableRecordNotice';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -30,6 +34,9 @@ export function DashboardScreen(): ReactElement {
             <>
               <VolcanoBanners />
               <PinnedQuakes />
+              <UnreadableRecordNotice definition={alertRulesRecord} name="alerts" />
+              <UnreadableRecordNotice definition={settingsRecord} name="settings" />
+              <UnreadableRecordNotice definition={savedLinesRecord} name="cross-section lines" />
               <OverviewCard />
               <SwarmBanners />
             </>

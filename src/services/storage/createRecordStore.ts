@@ -53,13 +53,13 @@ export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
     await loadRecords();
     if (!textByKey.has(key)) await readText(key);
 
-    const currentRecord = getDecodedRecord(definition);
-    const value = computeValue(currentRecord.value);
-    if (value === currentRecord.value) return value;
+    const { value: currentValue, unreadableText } = getDecodedRecord(definition);
+    const value = computeValue(currentValue);
+    if (value === currentValue && unreadableText === undefined) return value;
 
-    if (currentRecord.unreadableText !== undefined) {
+    if (unreadableText !== undefined) {
       const backupKey = `${BACKUP_PREFIX}${key}:${Date.now()}`;
-      await keyValueStore.setItem(backupKey, currentRecord.unreadableText);
+      await keyValueStore.setItem(backupKey, unreadableText);
     }
     await keyValueStore.setItem(RECORD_PREFIX + key, encodeRecord(definition, value));
     recordByKey.set(key, { value });
@@ -70,6 +70,7 @@ export function createRecordStore(keyValueStore: KeyValueStore): RecordStore {
   return {
     loadRecords,
     getRecord: (definition) => getDecodedRecord(definition).value,
+    isRecordUnreadable: (definition) => getDecodedRecord(definition).unreadableText !== undefined,
     updateRecord(definition, computeValue) {
       const update = lastUpdate.then(() => writeRecord(definition, computeValue));
       // The caller receives the rejection; the queue continues.
