@@ -118,3 +118,10 @@ defineStateScreenshots('monitor after a strong quake', async (page, captureScree
   await pinnedQuakes.last().click();
   await captureScreen('quake-detail-tsunami');
 });
+
+defineStateScreenshots('monitor with a damaged record', async (page, captureScreen) => {
+  await page.addInitScript(() => localStorage.setItem('record:alertRules', '{"version":1,"val'));
+  await page.goto('/');
+  await page.getByRole('button', { name: /^See all/ }).waitFor();
+  await captureScreen('dashboard-damaged-record');
+});
